@@ -1,0 +1,72 @@
+import type { TrackPoint } from '../../geo/trackStatistics';
+import { GpxError } from './GpxError';
+import { parseElevation, parsePosition, parseTime } from './gpxValues';
+import type { XmlHandler } from './streamXml';
+
+/** A `wpt` with its single point, or a `trk` or `rte` with all of its points. */
+export interface GpxFeature {
+    /** Text of direct children by local name, and of extensions as `extensions/<local name>`. */
+    fields: Map<string, string>;
+    points: TrackPoint[];
+}
+
+/** Collects the features of a GPX 1.0 or 1.1 document from parser events. */
+export class GpxCollector implements XmlHandler {
+    readonly features: Record<'wpt' | 'trk' | 'rte', GpxFeature[]> = { wpt: [], trk: [], rte: [] };
+    documentName = '';
+    /** OsmAnd states one colour for all tracks of a file. */
+    documentColour = '';
+    private feature: GpxFeature | null = null;
+    private point: TrackPoint | null = null;
+    private pointDepth = 0;
+    private segment = 0;
+    private usesDecimalCommas = false;
+
+    handleElement(path: string[], attributes: Record<string, string> | undefined): void {
+        const depth = path.length;
+        if (this.point && depth > this.pointDepth) return;
+        this.point = null;
+        const name = path[depth - 1];
+
+        if (depth === 1 && name !== 'gpx') throw new GpxError({ reason: 'notGpx' });
+        if (depth === 2) this.startFeature(name);
+        if (!this.feature || path[2] === 'extensions') return;
+
+        if (name === 'trkseg') {
+            this.segment = (this.feature.points.at(-1)?.segment ?? -1) + 1;
+        } else if (name === 'trkpt' || name === 'rtept' || (name === 'wpt' && depth === 2)) {
+            const { lat, lon } = parsePosition(attributes);
+            this.usesDecimalCommas ||= attributes?.lat?.includes(',') === true;
+            this.point = { segment: this.segment, lat, lon, eleM: null, timeMs: null };
+            this.pointDepth = depth;
+            this.feature.points.push(this.point);
+        }
+    }
+
+    handleText(path: string[], text: string): void {
+        const depth = path.length;
+        const name = path[depth - 1];
+        const { point, feature } = this;
+        if (point && depth === this.pointDepth + 1 && (name === 'ele' || name === 'time')) {
+            if (name === 'ele') point.eleM = parseElevation(text, this.usesDecimalCommas);
+            else point.timeMs = parseTime(text);
+        } else if (!feature) {
+            const isDocumentField = depth === 2 || (depth === 3 && path[1] === 'metadata');
+            if (name === 'name' && isDocumentField) this.documentName += text;
+            if (name === 'color' && depth === 3) this.documentColour = text;
+        } else if (depth === 3) {
+            // CDATA sections split the text of one element into several events.
+            feature.fields.set(name, (feature.fields.get(name) ?? '') + text);
+        } else if (path[2] === 'extensions') {
+            feature.fields.set(`extensions/${name}`, text);
+        }
+    }
+
+    private startFeature(name: string): void {
+        this.feature = null;
+        this.segment = 0;
+        if (name !== 'wpt' && name !== 'trk' && name !== 'rte') return;
+        this.feature = { fields: new Map(), points: [] };
+        this.features[name].push(this.feature);
+    }
+}

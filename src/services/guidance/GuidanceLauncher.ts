@@ -1,0 +1,97 @@
+import { Route } from '../../geo/Route';
+import { RouteIndex } from '../../geo/RouteIndex';
+import type { LatLon } from '../../geo/sphere';
+import { selectTrackPoints } from '../../storage/trackPoints';
+import { selectLastRecordedTrack, selectTrack } from '../../storage/tracks';
+import type { CoreContext } from '../context';
+import type { HikeService } from '../hike/HikeService';
+import { RouteGuidance, type RouteOptions } from './RouteGuidance';
+import { type GuidanceTarget, TargetGuidance } from './TargetGuidance';
+
+/** The current or last recording, as the way back to its start. */
+export interface ReturnPath {
+    trackId: string;
+    route: Route;
+    /** Null for the running recording. */
+    savedTrackName: string | null;
+}
+
+const DISTANT_RECORDING_M = 2000;
+
+/** Returns how far `position` is from a saved recording if that calls for a confirmation. */
+export function getDistantRecordingM(path: ReturnPath, position: LatLon): number | null {
+    const { distanceM } = new RouteIndex(path.route).findNearest(position);
+    return distanceM > DISTANT_RECORDING_M ? distanceM : null;
+}
+
+/** Prepares guidance outside the fix queue, since loading a long track takes time. */
+export class GuidanceLauncher {
+    constructor(
+        private readonly context: CoreContext,
+        private readonly hike: HikeService,
+    ) {}
+
+    /** Returns false if the track is too short to follow. */
+    async followTrack(trackId: string, reversed: boolean): Promise<boolean> {
+        const status = this.hike.guide.status;
+        if (
+            status?.mode === 'follow' &&
+            status.subjectId === trackId &&
+            status.state !== 'arrived'
+        ) {
+            if (status.reversed !== reversed) await this.hike.reverseGuidance();
+            if (status.isPaused) await this.hike.setPaused(false);
+            return true;
+        }
+        const track = await selectTrack(this.context.database, trackId);
+        if (!track || track.pointCount < 2) return false;
+        const route = Route.fromPoints(await selectTrackPoints(this.context.database, trackId));
+        await this.followRoute(route, {
+            mode: 'follow',
+            name: track.name,
+            subjectId: trackId,
+            reversed,
+        });
+        return true;
+    }
+
+    navigateToTarget(target: GuidanceTarget): Promise<void> {
+        return this.hike.replaceGuidance(
+            TargetGuidance.create(target, this.context.clock.getTimeMs()),
+        );
+    }
+
+    /** Null if there is no recording with at least two points. */
+    async findReturnPath(): Promise<ReturnPath | null> {
+        const { database } = this.context;
+        const recording = this.hike.recorder.status;
+        const savedTrack = recording ? null : await selectLastRecordedTrack(database);
+        const trackId = recording?.trackId ?? savedTrack?.id;
+        if (!trackId) return null;
+        const points = await (recording
+            ? this.hike.recorder.getPoints()
+            : selectTrackPoints(database, trackId));
+        if (points.length < 2) return null;
+        return {
+            trackId,
+            route: Route.fromPoints(points),
+            savedTrackName: savedTrack?.name ?? null,
+        };
+    }
+
+    returnToStart({ trackId, route }: ReturnPath, mode: 'retrace' | 'direct'): Promise<void> {
+        const subject = {
+            name: this.context.localizer.t('guidance.startName'),
+            subjectId: trackId,
+        };
+        return mode === 'retrace'
+            ? this.followRoute(route, { ...subject, mode, reversed: true })
+            : this.navigateToTarget({ ...subject, ...route.getPoint(0) });
+    }
+
+    private followRoute(route: Route, options: RouteOptions): Promise<void> {
+        return this.hike.replaceGuidance(
+            RouteGuidance.create(route, options, this.context.clock.getTimeMs()),
+        );
+    }
+}
