@@ -1,0 +1,14 @@
+declare module '*.png' {
+    const assetId: number;
+    export default assetId;
+}
+
+declare module '*.wav' {
+    const assetId: number;
+    export default assetId;
+}
+
+declare module '*.gpx' {
+    const assetId: number;
+    export default assetId;
+}
