@@ -1,6 +1,6 @@
+import type { SliderProps } from '@react-native-community/slider';
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
-import type { SliderProps } from '@react-native-community/slider';
 import type { Clock } from './clock';
 import type { CompassSensors } from './compass';
 import type { Device } from './device';

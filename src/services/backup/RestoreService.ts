@@ -1,3 +1,4 @@
+import type { OfflineRegion } from '../../model/region';
 import { deleteAllSettings, upsertSettings } from '../../storage/settings';
 import { selectFingerprints, selectTrackIds, updateTrackStatus } from '../../storage/tracks';
 import { deleteAllWaypoints } from '../../storage/waypoints';
@@ -10,7 +11,6 @@ import { restoreRegions } from '../regions/regionDefinitions';
 import type { RegionService } from '../regions/RegionService';
 import { purgeDeletedTracks, TrackStaging } from '../tracks/trackStaging';
 import { addWaypoints, mergeWaypoints } from '../waypoints/mergeWaypoints';
-import type { OfflineRegion } from '../../model/region';
 import type { BackupArchive } from './BackupArchive';
 
 export type RestoreMode = 'merge' | 'replace';

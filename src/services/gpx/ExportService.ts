@@ -1,9 +1,9 @@
 import type { Track } from '../../model/track';
 import type { Waypoint } from '../../model/waypoint';
+import type { OutputFile } from '../../ports/files';
 import { selectTrackPoints } from '../../storage/trackPoints';
 import type { CoreContext } from '../context';
 import type { LongTask } from '../LongTask';
-import type { OutputFile } from '../../ports/files';
 import type { GpxContent } from './readGpx';
 import { writeGpx } from './writeGpx';
 

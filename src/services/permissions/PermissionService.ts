@@ -1,6 +1,6 @@
+import type { DeviceState } from '../../model/deviceState';
 import type { CoreContext } from '../context';
 import { runIsolated } from '../events';
-import type { DeviceState } from '../../model/deviceState';
 import { getLocationRemedy, resolveLocationState, UNKNOWN_PERMISSIONS } from './permissionState';
 
 /** Reads permissions at any time; prompts only from methods that a tap calls. */

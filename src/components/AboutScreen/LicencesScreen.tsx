@@ -1,0 +1,44 @@
+import { Fragment, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { AppText, isolateLeftToRight } from '../AppText/AppText';
+import { Card } from '../Layout/Layout';
+import { ListRow } from '../ListRow/ListRow';
+import { Page } from '../Page/Page';
+import { Spinner } from '../ProgressBar/Spinner';
+import { styles } from './style';
+
+async function loadLicences() {
+    return (await import('../../../assets/licences.json')).default;
+}
+
+export function LicencesScreen() {
+    const { t } = useTranslation();
+    const licences = useAsyncValue(loadLicences);
+    const [expandedIndex, setExpandedIndex] = useState<number | null>(null);
+    return (
+        <Page isStacked title={t('about.licences')}>
+            <Card gap="xs">
+                {licences?.map(({ packages, licence, text }, index) => (
+                    <Fragment key={packages[0]}>
+                        <ListRow
+                            title={isolateLeftToRight(packages.join(', '))}
+                            subtitle={licence}
+                            trailingIcon={index === expandedIndex ? 'chevron-up' : 'chevron-down'}
+                            onPress={() => setExpandedIndex(index === expandedIndex ? null : index)}
+                        />
+                        {index === expandedIndex && (
+                            <AppText
+                                variant="caption"
+                                color="secondaryText"
+                                style={styles.licenceText}
+                            >
+                                {text}
+                            </AppText>
+                        )}
+                    </Fragment>
+                )) ?? <Spinner />}
+            </Card>
+        </Page>
+    );
+}

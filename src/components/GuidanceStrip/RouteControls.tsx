@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useRunAction } from '../../providers/runtime';
+import { useAppDispatch } from '../../store/hooks';
+import { stopGuidance } from '../../store/thunks/guidance';
+import { openSheet } from '../../store/uiSlice';
+import { Button } from '../Button/Button';
+import { IconButton } from '../Button/IconButton';
+import { Row } from '../Layout/Layout';
+import { PauseButton } from '../StatsBar/PauseButton';
+
+export function RouteControls({ isPaused }: { isPaused: boolean }) {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const runAction = useRunAction();
+    return (
+        <Row>
+            <Row fill wrap>
+                <Button
+                    grow
+                    compact
+                    variant="tonal"
+                    icon="swap-vertical"
+                    label={t('guidance.reverse')}
+                    onPress={() => runAction(({ hike }) => hike.reverseGuidance())}
+                />
+                <Button
+                    grow
+                    compact
+                    variant="tonal"
+                    icon="close"
+                    label={t('guidance.stop')}
+                    onPress={() => dispatch(stopGuidance())}
+                />
+            </Row>
+            <PauseButton
+                isPaused={isPaused}
+                label={t(isPaused ? 'guidance.resume' : 'guidance.pause')}
+            />
+            <IconButton
+                variant="tonal"
+                icon="bell-cog-outline"
+                label={t('alerts.title')}
+                onPress={() => dispatch(openSheet({ type: 'alerts' }))}
+            />
+        </Row>
+    );
+}

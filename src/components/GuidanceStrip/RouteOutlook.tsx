@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useGuidanceRouteIndex } from '../../hooks/useGuidanceRouteIndex';
+import { useFormatter } from '../../providers/runtime';
+import { getDaylightOutlook } from '../../services/guidance/daylight';
+import type { RouteGuidanceStatus } from '../../services/guidance/guidanceStatus';
+import { findNextWaypoint, listRouteWaypoints } from '../../services/guidance/routeWaypoints';
+import { useAppSelector } from '../../store/hooks';
+import { selectWaypoints } from '../../store/selectors';
+import { ElevationChart } from '../Chart/ElevationChart';
+import { IconText } from '../Icon/IconText';
+import { Row } from '../Layout/Layout';
+import { useStyles } from './style';
+
+/** The hiker's place on the elevation profile, the next waypoint and the sunset. */
+export function RouteOutlook({
+    guidance: { reversed, progressM, nearestPoint },
+}: {
+    guidance: RouteGuidanceStatus;
+}) {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const formatter = useFormatter();
+    const nowMs = useCurrentTime(60_000);
+    const index = useGuidanceRouteIndex();
+    const waypoints = useAppSelector(selectWaypoints);
+    const profile = useMemo(() => index?.route.getProfile(reversed), [index, reversed]);
+    const routeWaypoints = useMemo(
+        () => (index ? listRouteWaypoints(index, waypoints, reversed) : []),
+        [index, waypoints, reversed],
+    );
+    const next = findNextWaypoint(routeWaypoints, progressM);
+    const sunsetMs = nearestPoint && getDaylightOutlook(nearestPoint, nowMs, nowMs).sunsetMs;
+
+    return (
+        <>
+            {profile && (
+                <ElevationChart profile={profile} height={48} markerDistanceM={progressM} />
+            )}
+            <Row wrap spread style={styles.summary}>
+                {next && (
+                    <IconText
+                        icon="map-marker"
+                        text={t('guidance.nextWaypoint', {
+                            name: next.waypoint.name || t('waypoints.unnamed'),
+                            distance: formatter.formatDistance(next.progressM - progressM).text,
+                        })}
+                    />
+                )}
+                {sunsetMs !== null && (
+                    <IconText
+                        icon="weather-sunset-down"
+                        text={`${t('weather.sunset')} ${formatter.formatTime(sunsetMs)}`}
+                    />
+                )}
+            </Row>
+        </>
+    );
+}

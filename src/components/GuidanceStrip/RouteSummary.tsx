@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSignal } from '../../hooks/useSignal';
+import { useFormatter } from '../../providers/runtime';
+import { getDaylightOutlook } from '../../services/guidance/daylight';
+import type { RouteGuidanceStatus } from '../../services/guidance/guidanceStatus';
+import { useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/selectors';
+import { AppText } from '../AppText/AppText';
+import { Column, Row } from '../Layout/Layout';
+import { StatusPill, type StatusPillProps } from '../StatusPill/StatusPill';
+import { Headline } from './Headline';
+import { useStyles } from './style';
+
+function useRouteStatus(
+    guidance: RouteGuidanceStatus,
+    signalProblem: string | null,
+): StatusPillProps {
+    const { t } = useTranslation();
+    const formatter = useFormatter();
+    const { offRouteThresholdM } = useAppSelector(selectSettings);
+    if (guidance.isPaused)
+        return { tone: 'neutral', icon: 'pause', text: t('recording.state.paused') };
+    if (signalProblem !== null || guidance.offRouteM === null || guidance.lastFixAtMs === null) {
+        return {
+            tone: 'caution',
+            icon: 'satellite-variant',
+            text: signalProblem ?? t('signal.waiting'),
+        };
+    }
+    if (guidance.state === 'approaching')
+        return { tone: 'neutral', icon: 'bell-sleep-outline', text: t('guidance.approaching') };
+    const distance = formatter.formatDistance(guidance.offRouteM).text;
+    return guidance.offRouteM > offRouteThresholdM
+        ? { tone: 'caution', icon: 'alert-outline', text: t('guidance.fromTrail', { distance }) }
+        : { tone: 'success', icon: 'check', text: `${t('guidance.onRoute')} · ${distance}` };
+}
+
+export function RouteSummary({
+    guidance,
+    toggleButton,
+}: {
+    guidance: RouteGuidanceStatus;
+    toggleButton: ReactNode;
+}) {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const formatter = useFormatter();
+    const { nowMs, problem } = useSignal(guidance.lastFixAtMs);
+    const { remainingM, remainingAscentM, nearestPoint } = guidance;
+    const isOnTrail = guidance.state === 'onRoute';
+    const isFarAway = guidance.state === 'approaching' && guidance.lastFixAtMs !== null;
+    const arrivalMs = nowMs + guidance.remainingTimeS * 1000;
+    const isLate =
+        isOnTrail &&
+        nearestPoint &&
+        getDaylightOutlook(nearestPoint, nowMs, arrivalMs).isArrivalAfterSunset;
+
+    const summaryParts = [
+        isFarAway &&
+            t('guidance.remaining', { distance: formatter.formatDistance(remainingM).text }),
+        remainingAscentM !== null &&
+            t('guidance.climbLeft', { climb: formatter.formatLength(remainingAscentM).text }),
+        isOnTrail && t('guidance.arrivalTime', { time: formatter.formatTime(arrivalMs) }),
+    ];
+    return (
+        <Column>
+            <Row wrap spread style={styles.summary}>
+                <Headline
+                    meaning={isFarAway ? 'toTrail' : 'remaining'}
+                    distanceM={isFarAway ? guidance.offRouteM : remainingM}
+                />
+                <StatusPill {...useRouteStatus(guidance, problem)} />
+            </Row>
+            <Row style={styles.summary}>
+                <AppText fill variant="small" color="secondaryText">
+                    {summaryParts.filter(Boolean).join(' · ') || guidance.name}
+                </AppText>
+                <View style={styles.inlineToggle}>{toggleButton}</View>
+            </Row>
+            {isLate && (
+                <Row style={styles.caution}>
+                    <StatusPill
+                        tone="caution"
+                        icon="weather-night"
+                        text={t('guidance.afterSunset')}
+                    />
+                </Row>
+            )}
+        </Column>
+    );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSignal } from '../../hooks/useSignal';
+import { useFormatter } from '../../providers/runtime';
+import type { TargetGuidanceStatus } from '../../services/guidance/guidanceStatus';
+import { useAppDispatch } from '../../store/hooks';
+import { stopGuidance } from '../../store/thunks/guidance';
+import { AppText } from '../AppText/AppText';
+import { Button } from '../Button/Button';
+import { Column, Row } from '../Layout/Layout';
+import { PauseButton } from '../StatsBar/PauseButton';
+import { StatusPill } from '../StatusPill/StatusPill';
+import { DirectionArrow, Headline } from './Headline';
+import { useStyles } from './style';
+
+export function TargetContent({
+    guidance,
+    mapBearingDeg,
+}: {
+    guidance: TargetGuidanceStatus;
+    mapBearingDeg: number;
+}) {
+    const { t } = useTranslation();
+    const styles = useStyles();
+    const dispatch = useAppDispatch();
+    const navigation = useNavigation();
+    const { bearingDeg, isPaused } = guidance;
+    return (
+        <>
+            <Row gap="xs">
+                {bearingDeg !== null && (
+                    <DirectionArrow angleDeg={bearingDeg - mapBearingDeg} color="primary" />
+                )}
+                <Column fill>
+                    <Row wrap spread style={styles.summary}>
+                        <Headline meaning="remaining" distanceM={guidance.remainingM} />
+                        <TargetStatus guidance={guidance} />
+                    </Row>
+                    <AppText
+                        variant="small"
+                        color="secondaryText"
+                        numberOfLines={2}
+                        style={styles.summary}
+                    >
+                        {guidance.name}
+                    </AppText>
+                </Column>
+            </Row>
+            <Row wrap>
+                <Button
+                    grow
+                    compact
+                    variant="tonal"
+                    icon="compass-outline"
+                    label={t('compass.title')}
+                    onPress={() => navigation.navigate('Compass')}
+                />
+                <Button
+                    grow
+                    compact
+                    variant="tonal"
+                    icon="close"
+                    label={t('guidance.stop')}
+                    onPress={() => dispatch(stopGuidance())}
+                />
+                <PauseButton
+                    isPaused={isPaused}
+                    label={t(isPaused ? 'guidance.resume' : 'guidance.pause')}
+                />
+            </Row>
+        </>
+    );
+}
+
+function TargetStatus({
+    guidance: { isPaused, bearingDeg, lastFixAtMs },
+}: {
+    guidance: TargetGuidanceStatus;
+}) {
+    const { t } = useTranslation();
+    const formatter = useFormatter();
+    const { problem } = useSignal(lastFixAtMs);
+    if (isPaused)
+        return <StatusPill tone="neutral" icon="pause" text={t('recording.state.paused')} />;
+    if (problem !== null || bearingDeg === null)
+        return (
+            <StatusPill
+                tone="caution"
+                icon="satellite-variant"
+                text={problem ?? t('signal.waiting')}
+            />
+        );
+    return (
+        <StatusPill
+            tone="success"
+            icon="compass-outline"
+            text={formatter.formatBearing(bearingDeg)}
+        />
+    );
+}

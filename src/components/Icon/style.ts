@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+    mirrored: { transform: [{ scaleX: -1 }] },
+    iconText: { flexShrink: 1 },
+});

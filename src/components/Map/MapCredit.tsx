@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import type { Viewport } from '../../geo/viewport';
+import type { MapStyle } from '../../model/settings';
+import { useRunAction, useServices } from '../../providers/runtime';
+import { getMapCredits } from '../../services/tiles/tileProviders';
+import { useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/selectors';
+import { AppText, isolateLeftToRight } from '../AppText/AppText';
+import { styles } from './style';
+
+/** Providers prescribe the wording of their credit, so it is not translated. */
+export function MapCredit({ viewport, mapStyle }: { viewport: Viewport; mapStyle?: MapStyle }) {
+    const { clock } = useServices();
+    const runAction = useRunAction();
+    const settings = useAppSelector(selectSettings);
+    const credits = getMapCredits(
+        mapStyle ?? settings.mapStyle,
+        viewport.getBounds(),
+        clock.getTimeMs(),
+    );
+    return (
+        <View style={styles.credit}>
+            {credits.map(({ text, url }) => (
+                <AppText
+                    key={url}
+                    role="link"
+                    variant="footnote"
+                    color="black"
+                    maxFontSizeMultiplier={1.2}
+                    style={styles.creditText}
+                    onPress={() => runAction(({ links }) => links.openUrl(url))}
+                >
+                    {isolateLeftToRight(text)}
+                </AppText>
+            ))}
+        </View>
+    );
+}

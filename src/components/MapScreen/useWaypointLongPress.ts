@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import type { LatLon } from '../../geo/sphere';
+import type { Viewport } from '../../geo/viewport';
+import type { Waypoint } from '../../model/waypoint';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectWaypoints } from '../../store/selectors';
+import { moveWaypoint } from '../../store/thunks/waypoints';
+import { openSheet, setFollowMe } from '../../store/uiSlice';
+import { findTouchedMarker } from './hitTesting';
+
+/** Shorter than the long press of the native map, so that this gesture takes the touch first. */
+const LONG_PRESS_MS = 400;
+const MIN_DRAG_DISTANCE = 8;
+
+/** A long press on a waypoint drags it; anywhere else it starts a new one. */
+export function useWaypointLongPress(viewport: Viewport | null) {
+    const dispatch = useAppDispatch();
+    const waypoints = useAppSelector(selectWaypoints);
+    const [press, setPress] = useState<{ waypoint: Waypoint | undefined } | null>(null);
+    const [dragPosition, setDragPosition] = useState<LatLon | null>(null);
+
+    const finishPress = async (isCompleted: boolean) => {
+        if (isCompleted && press?.waypoint && dragPosition)
+            await dispatch(moveWaypoint(press.waypoint.id, dragPosition));
+        setPress(null);
+        setDragPosition(null);
+    };
+
+    const gesture = Gesture.Pan()
+        .runOnJS(true)
+        .maxPointers(1)
+        .activateAfterLongPress(LONG_PRESS_MS)
+        .onStart((point) => {
+            if (!viewport) return;
+            const position = viewport.toPosition(point);
+            const waypoint = findTouchedMarker(waypoints, position, viewport);
+            setPress({ waypoint });
+            dispatch(
+                waypoint
+                    ? setFollowMe(false)
+                    : openSheet({ type: 'newWaypoint', position, name: '' }),
+            );
+        })
+        .onUpdate(({ translationX: x, translationY: y }) => {
+            if (!viewport || !press?.waypoint) return;
+            const hasMoved = Math.hypot(x, y) >= MIN_DRAG_DISTANCE;
+            setDragPosition(hasMoved ? viewport.translatePosition(press.waypoint, { x, y }) : null);
+        })
+        .onEnd((_event, isCompleted) => void finishPress(isCompleted));
+
+    return {
+        gesture,
+        isPressed: press !== null,
+        draggedWaypoint: press?.waypoint && { ...press.waypoint, ...dragPosition },
+    };
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Bounds } from '../../geo/bounds';
+import type { MapOverlay } from '../../ports/mapView';
+import { SPACING } from '../../theme/metrics';
+import { MapCanvas } from '../Map/MapCanvas';
+import { MapCredit } from '../Map/MapCredit';
+import { useMapController } from '../Map/useMapController';
+import { BackButton } from './Page';
+import { HERO_HEIGHT, useStyles } from './style';
+
+interface Props {
+    bounds: Bounds;
+    overlays: MapOverlay[];
+    children: ReactNode;
+}
+
+/** A fixed map above stacked cards, with a floating back button. */
+export function HeroPage({ bounds, overlays, children }: Props) {
+    const styles = useStyles();
+    const insets = useSafeAreaInsets();
+    const map = useMapController({
+        bounds,
+        padding: { top: insets.top + 32, bottom: 68, horizontal: 72 },
+    });
+    return (
+        <View style={styles.page}>
+            <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>
+                <View style={{ height: HERO_HEIGHT + insets.top }}>
+                    <MapCanvas controller={map} overlays={overlays} isStatic />
+                    <View style={styles.heroCredit}>
+                        {map.viewport && <MapCredit viewport={map.viewport} />}
+                    </View>
+                </View>
+                <View style={[styles.content, styles.heroContent]}>{children}</View>
+            </ScrollView>
+            <View style={[styles.floatingBack, { top: insets.top + SPACING.md }]}>
+                <BackButton />
+            </View>
+        </View>
+    );
+}

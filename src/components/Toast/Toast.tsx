@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRunAction } from '../../providers/runtime';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { hideToast } from '../../store/uiSlice';
+import { AppText } from '../AppText/AppText';
+import { Button } from '../Button/Button';
+import { IconButton } from '../Button/IconButton';
+import { Row } from '../Layout/Layout';
+import { styles } from './style';
+
+const DURATION_MS = 6000;
+const UNDO_DURATION_MS = 12_000;
+
+export function Toast() {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const runAction = useRunAction();
+    const insets = useSafeAreaInsets();
+    const toast = useAppSelector((state) => state.ui.toast);
+
+    useEffect(() => {
+        if (!toast) return;
+        AccessibilityInfo.announceForAccessibility(toast.message);
+        const timer = setTimeout(
+            () => dispatch(hideToast()),
+            toast.canUndoGuidance ? UNDO_DURATION_MS : DURATION_MS,
+        );
+        return () => clearTimeout(timer);
+    }, [dispatch, toast]);
+
+    if (!toast) return null;
+    const undoGuidanceChange = () => {
+        dispatch(hideToast());
+        runAction(({ hike }) => hike.undoGuidanceReplacement());
+    };
+    return (
+        <Row role="status" style={[styles.toast, { marginBottom: insets.bottom }]}>
+            <AppText fill variant="small" color="white" style={styles.message}>
+                {toast.message}
+            </AppText>
+            {toast.canUndoGuidance ? (
+                <Button variant="plainMint" label={t('common.undo')} onPress={undoGuidanceChange} />
+            ) : (
+                <IconButton
+                    variant="plainWhite"
+                    icon="close"
+                    label={t('common.dismiss')}
+                    onPress={() => dispatch(hideToast())}
+                />
+            )}
+        </Row>
+    );
+}

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createOutlineLocator } from '../../geo/outline';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useTrack } from '../../hooks/useTrack';
+import type { Track, TrackShape } from '../../model/track';
+import type { StackScreenProps } from '../../navigation/routes';
+import { useServices } from '../../providers/runtime';
+import { useAppDispatch } from '../../store/hooks';
+import { showTrackOnMap } from '../../store/thunks/tracks';
+import { Button } from '../Button/Button';
+import { Card, Row } from '../Layout/Layout';
+import { ListRow } from '../ListRow/ListRow';
+import { createDotOverlay, createTrackOverlay } from '../Map/layers/trackOverlays';
+import { useWaypointOverlay } from '../Map/useLibraryOverlays';
+import { HeroPage } from '../Page/HeroPage';
+import { TrackAppearance } from '../TrackActions/TrackAppearance';
+import { useTrackActions } from '../TrackActions/useTrackActions';
+import { ElevationCard } from './ElevationCard';
+import { TrackFiguresCard } from './TrackFiguresCard';
+
+export function TrackDetailScreen({ route, navigation }: StackScreenProps<'TrackDetail'>) {
+    const { trackId } = route.params;
+    const { tracks } = useServices();
+    const track = useTrack(trackId);
+    const shape = useAsyncValue(useCallback(() => tracks.getShape(trackId), [tracks, trackId]));
+
+    useEffect(() => {
+        if (track === null) navigation.goBack();
+    }, [navigation, track]);
+
+    return track && shape && <TrackDetail track={track} shape={shape} />;
+}
+
+function TrackDetail({ track, shape: { outline, profile } }: { track: Track; shape: TrackShape }) {
+    const { t } = useTranslation();
+    const dispatch = useAppDispatch();
+    const navigation = useNavigation();
+    const actions = useTrackActions(track);
+    const [scrubbedM, setScrubbedM] = useState<number | null>(null);
+    const locateFraction = useMemo(() => createOutlineLocator(outline), [outline]);
+    const overlays = [
+        useMemo(
+            () => createTrackOverlay([{ colour: track.colour, outline }]),
+            [track.colour, outline],
+        ),
+        useWaypointOverlay(),
+        createDotOverlay(scrubbedM === null ? [] : [locateFraction(scrubbedM / track.distanceM)]),
+    ];
+
+    return (
+        <HeroPage bounds={track.bounds} overlays={overlays}>
+            <TrackFiguresCard track={track} onRename={actions.renameTrack} />
+            <ElevationCard profile={profile} scrubbedM={scrubbedM} onScrub={setScrubbedM} />
+            <Button
+                icon="navigation-variant"
+                label={t('tracks.follow')}
+                onPress={actions.followTrack}
+            />
+            <Row wrap>
+                <Button
+                    grow
+                    compact
+                    variant="card"
+                    icon="swap-vertical"
+                    label={t('guidance.reverse')}
+                    onPress={actions.reverseTrack}
+                />
+                <Button
+                    grow
+                    compact
+                    variant="card"
+                    icon="export-variant"
+                    label={t('common.export')}
+                    onPress={actions.exportTrack}
+                />
+                <Button
+                    grow
+                    compact
+                    variant="cardDanger"
+                    icon="trash-can-outline"
+                    label={t('common.delete')}
+                    onPress={actions.deleteTrack}
+                />
+            </Row>
+            <Card gap="xs">
+                <ListRow
+                    icon="map-search-outline"
+                    title={t('tracks.openOnMap')}
+                    onPress={() => dispatch(showTrackOnMap(track))}
+                />
+                <ListRow
+                    icon="download-box-outline"
+                    title={t('tracks.downloadMap')}
+                    onPress={() =>
+                        navigation.navigate('RegionEditor', {
+                            bounds: track.bounds,
+                            name: track.name,
+                        })
+                    }
+                />
+                <TrackAppearance track={track} />
+            </Card>
+        </HeroPage>
+    );
+}

@@ -1,0 +1,30 @@
+import type { IncomingContent } from '../../ports/files';
+import { parseLocationLink } from '../../services/links/locationLinks';
+import { createThunk } from '../createThunk';
+import { openSheet, setPin, showMap, showToast } from '../uiSlice';
+import { importFiles } from './files';
+import { completeOnboarding } from './settings';
+
+export const receiveContent = createThunk(
+    async ({ dispatch, services }, content: IncomingContent) => {
+        const { localizer, deviceState } = services;
+        // Someone who arrives by a link or a file wants to see it, not the welcome screen.
+        if (!deviceState.current.isOnboarded)
+            await dispatch(completeOnboarding({ withSample: false }));
+
+        if (content.type === 'files') {
+            if (content.files.length > 0) await dispatch(importFiles(content.files));
+            else dispatch(showToast({ message: localizer.t('import.failure.notGpx') }));
+            return;
+        }
+
+        const location = parseLocationLink(content.url);
+        if (!location) {
+            dispatch(showToast({ message: localizer.t('pin.badLink') }));
+            return;
+        }
+        dispatch(setPin(location));
+        dispatch(showMap({ center: location, zoom: location.zoom ?? undefined }));
+        dispatch(openSheet({ type: 'pin', location }));
+    },
+);
