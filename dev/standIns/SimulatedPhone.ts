@@ -1,5 +1,5 @@
-import mitt from 'mitt';
 import type { LocationObject } from 'expo-location';
+import mitt from 'mitt';
 import type { Device, DeviceLocale } from '../../src/ports/device';
 import type { IncomingContent } from '../../src/ports/files';
 import type { LocationAccess } from '../../src/ports/location';

@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+    ...baseConfig,
+    testDir: __dirname,
+    timeout: 400_000,
+    projects: [
+        { name: 'light-en' },
+        { name: 'dark-ar', use: { locale: 'ar', colorScheme: 'dark' } },
+        { name: 'small-de', use: { locale: 'de-DE', viewport: { width: 320, height: 568 } } },
+    ],
+});
