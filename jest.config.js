@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
     '@maplibre',
     '@reduxjs',
     '@rneui',
+    'cheap-ruler',
     'd3-',
     'encoding-sniffer',
     'flatbush',
@@ -21,21 +22,29 @@ const ES_MODULE_PACKAGES = [
     'uuid',
 ];
 
-const transformIgnorePatterns = androidPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
-);
-const roots = ['<rootDir>/src', '<rootDir>/test'];
+const commonOptions = {
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ),
+};
 
 function createPhoneProject(system) {
     return {
         displayName: system,
         preset: `jest-expo/${system}`,
-        roots,
+        ...commonOptions,
+        transform: {
+            '\\.mjs$': 'babel-jest',
+            '\\.(wav|gpx)$': 'jest-expo/src/preset/assetFileTransformer.js',
+        },
         testMatch: ['**/*.phone.test.{ts,tsx}'],
         resolver: 'react-native-worklets/jest/resolver.js',
-        setupFiles: ['react-native-gesture-handler/jestSetup'],
+        setupFiles: [
+            'react-native-gesture-handler/jestSetup',
+            '<rootDir>/test/support/mockNativeLibraries.ts',
+        ],
         clearMocks: true,
-        transformIgnorePatterns,
     };
 }
 
@@ -44,9 +53,9 @@ module.exports = {
     projects: [
         {
             displayName: 'node',
-            roots,
+            ...commonOptions,
+            transform: { '\\.(ts|js|mjs)$': 'babel-jest' },
             testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
-            transformIgnorePatterns,
         },
         createPhoneProject('android'),
         createPhoneProject('ios'),

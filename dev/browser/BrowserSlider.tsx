@@ -1,17 +1,15 @@
 import Slider, { type SliderProps } from '@react-native-community/slider';
 import { useIsRightToLeft } from '../../src/providers/runtime';
 
-/** The web slider neither follows the layout direction nor reports its value by itself. */
+/** The web slider neither mirrors its pointer input nor reports its value by itself. */
 export function BrowserSlider(props: SliderProps) {
     return (
-        <div dir="ltr">
-            <Slider
-                {...props}
-                inverted={useIsRightToLeft()}
-                aria-valuenow={props.value}
-                aria-valuemin={props.minimumValue}
-                aria-valuemax={props.maximumValue}
-            />
-        </div>
+        <Slider
+            {...props}
+            inverted={useIsRightToLeft()}
+            aria-valuenow={props.value}
+            aria-valuemin={props.minimumValue}
+            aria-valuemax={props.maximumValue}
+        />
     );
 }

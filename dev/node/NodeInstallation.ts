@@ -21,6 +21,12 @@ interface InstallationOptions {
     dataDirectory?: string;
 }
 
+interface Runtime {
+    core?: Promise<CoreServices>;
+    services?: Promise<Services>;
+    beforeWrite?(): void;
+}
+
 export async function toInputFile(path: string): Promise<InputFile> {
     return {
         name: basename(path),
@@ -40,7 +46,7 @@ export class NodeInstallation {
     readonly backgroundErrors: unknown[] = [];
     freeBytes = 64e9;
     private readonly databases = new Map<string, BetterSqlite.Database>();
-    private runtime: { core?: Promise<CoreServices>; services?: Promise<Services> } = {};
+    private runtime: Runtime = {};
 
     constructor(private readonly options: InstallationOptions = {}) {
         this.phone = new SimulatedPhone({ ...ALL_PERMISSIONS, ...options.phoneState });
@@ -75,6 +81,18 @@ export class NodeInstallation {
         }
     }
 
+    /** Kills the process once `writeCount` more statements have been written. */
+    killProcessAfterWrites(writeCount: number): Promise<void> {
+        let remainingCount = writeCount;
+        return new Promise((resolve) => {
+            this.runtime.beforeWrite = () => {
+                if (remainingCount-- > 0) return;
+                this.killProcess();
+                resolve();
+            };
+        });
+    }
+
     getDatabase(fileName: string): BetterSqlite.Database {
         const { dataDirectory } = this.options;
         const database =
@@ -102,7 +120,10 @@ export class NodeInstallation {
             runtime === this.runtime ? call() : new Promise<Result>(() => undefined);
         return {
             runScript: (sql) => runUnlessKilled(() => connection.runScript(sql)),
-            run: (sql, parameters) => runUnlessKilled(() => connection.run(sql, parameters)),
+            run: (sql, parameters) => {
+                runtime.beforeWrite?.();
+                return runUnlessKilled(() => connection.run(sql, parameters));
+            },
             query: (sql, parameters) => runUnlessKilled(() => connection.query(sql, parameters)),
         };
     }

@@ -4,7 +4,7 @@ import type { Device, DeviceLocale } from '../../src/ports/device';
 import type { IncomingContent } from '../../src/ports/files';
 import type { LocationAccess } from '../../src/ports/location';
 import type { PermissionStatus } from '../../src/ports/permission';
-import type { PushAlert, PushMessage } from '../../src/ports/pushChannel';
+import type { PushAlert, PushMessage, SignalMessage } from '../../src/ports/pushChannel';
 import type { Unsubscribe } from '../../src/ports/subscription';
 
 export type PermissionPrompt = 'location' | 'background' | 'notifications';
@@ -30,8 +30,8 @@ export interface PhoneState {
     screenLockTags: string[];
     statusNotification: PushMessage | null;
     alertNotification: PushMessage | null;
-    stallWarning: (PushMessage & { dueAtMs: number }) | null;
-    alerts: (Omit<PushAlert, 'kind'> & { kind: PushAlert['kind'] | 'stall' })[];
+    stallWarning: (SignalMessage & { dueAtMs: number }) | null;
+    alerts: (SignalMessage & { kind: PushAlert['kind'] | 'stall' })[];
     compass: 'working' | 'disturbed' | 'absent';
     headingDeg: number;
     /** The link that the next launch of the app receives. */
@@ -135,7 +135,7 @@ export class SimulatedPhone {
     setTime(timeMs: number): void {
         const { stallWarning, alerts } = this.state;
         if (stallWarning && stallWarning.dueAtMs <= timeMs) {
-            const alert = { ...stallWarning, kind: 'stall', beep: true, vibrate: true } as const;
+            const alert = { ...stallWarning, kind: 'stall' } as const;
             this.updateState({
                 stallWarning: null,
                 alerts: [...alerts, alert],

@@ -31,6 +31,7 @@ function toMercatorLength(lengthM: number, lat: number): number {
     return lengthM / (METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE));
 }
 
+/** A spatial index over the segments of a route. */
 export class RouteIndex {
     private readonly tree: Flatbush;
 

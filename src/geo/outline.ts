@@ -16,6 +16,8 @@ export type Coordinate = [lon: number, lat: number];
 export type Outline = Coordinate[][];
 
 const OUTLINE_TOLERANCE_M = 1.5;
+/** On a zigzag, Douglas-Peucker takes quadratic time and recurses once per point. */
+const SIMPLIFY_BATCH_SIZE = 250;
 
 export function toCoordinate({ lat, lon }: LatLon): Coordinate {
     return [lon, lat];
@@ -37,10 +39,12 @@ export function toLine(positions: LatLon[]): Coordinate[] {
 export function simplifyLine(line: Coordinate[], toleranceM = OUTLINE_TOLERANCE_M): Coordinate[] {
     const lonScale = Math.cos(line[0][1] * RADIANS_PER_DEGREE);
     const vertices = line.map((coordinate) => ({ x: coordinate[0] * lonScale, y: coordinate[1] }));
-    return simplify(vertices, toleranceM / METRES_PER_DEGREE).map(({ x, y }) => [
-        roundDegrees(x / lonScale),
-        roundDegrees(y),
-    ]);
+    const kept = [vertices[0]];
+    for (let start = 0; start < vertices.length - 1; start += SIMPLIFY_BATCH_SIZE) {
+        const batch = vertices.slice(start, start + SIMPLIFY_BATCH_SIZE + 1);
+        kept.push(...simplify(batch, toleranceM / METRES_PER_DEGREE).slice(1));
+    }
+    return kept.map(({ x, y }) => [roundDegrees(x / lonScale), roundDegrees(y)]);
 }
 
 /** Six decimals resolve 0.1 m and halve the stored JSON. */

@@ -167,7 +167,8 @@ export class Formatter {
     }
 
     formatDate(time: number | string, style: keyof typeof DATE_STYLES, timeZone?: string): string {
-        return this.formatDateTime(time, { ...DATE_STYLES[style], timeZone });
+        const date = this.formatDateTime(time, { ...DATE_STYLES[style], timeZone });
+        return style === 'short' ? date.replace(/ /g, '\u00A0') : date;
     }
 
     formatTime(time: number | string, timeZone?: string): string {

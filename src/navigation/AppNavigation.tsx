@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Column } from '../components/Layout/Layout';
+import { Toast } from '../components/Toast/Toast';
 import { useIsRightToLeft } from '../providers/runtime';
 import { useAppSelector } from '../store/hooks';
 import { DARK_COLORS, LIGHT_COLORS } from '../theme/colors';
@@ -20,6 +21,7 @@ const DARK_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, ...DARK_COLORS
 export function AppNavigation() {
     const navigationRef = useNavigationContainerRef<StackRoutes>();
     const [isReady, setIsReady] = useState(false);
+    const [isMapInFront, setIsMapInFront] = useState(true);
     const mapRequestCount = useAppSelector((state) => state.ui.mapRequestCount);
     const sheet = useAppSelector((state) => state.ui.sheet);
 
@@ -35,11 +37,13 @@ export function AppNavigation() {
             direction={useIsRightToLeft() ? 'rtl' : 'ltr'}
             documentTitle={{ enabled: false }}
             onReady={() => setIsReady(true)}
+            onStateChange={() => setIsMapInFront(navigationRef.getCurrentRoute()?.name === 'Map')}
         >
             <Column fill aria-hidden={sheet !== null} collapsable={false}>
                 <RootStack />
             </Column>
             {sheet && <SheetHost sheet={sheet} />}
+            <Toast isOverMap={isMapInFront} />
         </NavigationContainer>
     );
 }

@@ -8,11 +8,14 @@ export interface PushMessage {
     channelName: string;
 }
 
-export interface PushAlert extends PushMessage {
-    /** `test` is delivered like `offRoute` with the screen off. */
-    kind: 'offRoute' | 'test' | 'backOnRoute' | 'arrival' | 'writeFailure';
+export interface SignalMessage extends PushMessage {
     beep: boolean;
     vibrate: boolean;
+}
+
+export interface PushAlert extends SignalMessage {
+    /** `test` is delivered like `offRoute` with the screen off. */
+    kind: 'offRoute' | 'test' | 'backOnRoute' | 'arrival' | 'writeFailure';
 }
 
 /** On-device notifications, sound and vibration. No server is involved. */
@@ -25,7 +28,7 @@ export interface PushChannel {
     raiseAlert(alert: PushAlert): Promise<void>;
     dismissGuidanceAlert(): Promise<void>;
     /** Replaces the pending warning. The system delivers it even after the process has died. */
-    scheduleStallWarning(message: PushMessage, delayS: number): Promise<void>;
+    scheduleStallWarning(message: SignalMessage, delayS: number): Promise<void>;
     cancelStallWarning(): Promise<void>;
     subscribeToTaps(onTap: () => void): Unsubscribe;
 }

@@ -20,7 +20,7 @@ export function LicencesScreen() {
         <Page isStacked title={t('about.licences')}>
             <Card gap="xs">
                 {licences?.map(({ packages, licence, text }, index) => (
-                    <Fragment key={packages[0]}>
+                    <Fragment key={index}>
                         <ListRow
                             title={isolateLeftToRight(packages.join(', '))}
                             subtitle={licence}

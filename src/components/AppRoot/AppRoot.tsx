@@ -13,7 +13,6 @@ import { closeSheet } from '../../store/uiSlice';
 import { ConfirmationHost } from '../Dialog/ConfirmationHost';
 import { OperationDialog } from '../Dialog/OperationDialog';
 import { ErrorScreen } from '../ErrorScreen/ErrorScreen';
-import { Toast } from '../Toast/Toast';
 
 interface Props {
     services: Services;
@@ -35,7 +34,7 @@ export function AppRoot({ services, store, viewPorts }: Props) {
                         >
                             <ConfirmationHost>
                                 <AppNavigation />
-                                <Toast />
+
                                 <OperationDialog />
                             </ConfirmationHost>
                         </ErrorBoundary>

@@ -1,3 +1,4 @@
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { AppText } from './AppText';
 
 const MAX_LARGE_TITLE_LENGTH = 14;
@@ -6,7 +7,9 @@ const MAX_LARGE_TITLE_LENGTH = 14;
 export function RecordTitle({ name }: { name: string }) {
     return (
         <AppText
-            variant={name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            variant={
+                useIsNarrowScreen() || name.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'
+            }
             numberOfLines={4}
         >
             {name}

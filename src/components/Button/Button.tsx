@@ -1,4 +1,5 @@
 import { Button as ElementsButton } from '@rneui/themed';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { DISABLED_STYLE, RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
 import { AppText } from '../AppText/AppText';
@@ -29,6 +30,8 @@ export function Button({
     loading,
 }: Props) {
     const colors = useColors();
+    // Without their icons, a row of compact buttons still fits a narrow screen.
+    const showsIcon = !useIsNarrowScreen() || !compact;
     const { background, foreground } = BUTTON_VARIANTS[variant];
     const backgroundStyle = { backgroundColor: background ? colors[background] : 'transparent' };
     return (
@@ -45,7 +48,7 @@ export function Button({
             // Android derives the ripple colour from the title colour.
             titleStyle={{ color: colors[foreground] }}
         >
-            {icon && <Icon name={icon} size={20} color={foreground} />}
+            {icon && showsIcon && <Icon name={icon} size={20} color={foreground} />}
             <AppText variant={compact ? 'smallLabel' : 'label'} color={foreground} centered>
                 {label}
             </AppText>

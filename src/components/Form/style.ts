@@ -35,7 +35,7 @@ export const useStyles = createStyleHook((colors) => ({
     choice: {
         ...CENTERED,
         flexDirection: 'row',
-        minWidth: '30%',
+        minWidth: '22%',
         flexGrow: 1,
         gap: 2,
         minHeight: TOUCH_SIZE,

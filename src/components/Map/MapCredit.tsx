@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import type { Viewport } from '../../geo/viewport';
 import type { MapStyle } from '../../model/settings';
 import { useRunAction, useServices } from '../../providers/runtime';
@@ -6,6 +5,7 @@ import { getMapCredits } from '../../services/tiles/tileProviders';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
 import { AppText, isolateLeftToRight } from '../AppText/AppText';
+import { LeftToRight } from '../Layout/Layout';
 import { styles } from './style';
 
 /** Providers prescribe the wording of their credit, so it is not translated. */
@@ -19,7 +19,7 @@ export function MapCredit({ viewport, mapStyle }: { viewport: Viewport; mapStyle
         clock.getTimeMs(),
     );
     return (
-        <View style={styles.credit}>
+        <LeftToRight style={styles.credit}>
             {credits.map(({ text, url }) => (
                 <AppText
                     key={url}
@@ -33,6 +33,6 @@ export function MapCredit({ viewport, mapStyle }: { viewport: Viewport; mapStyle
                     {isolateLeftToRight(text)}
                 </AppText>
             ))}
-        </View>
+        </LeftToRight>
     );
 }

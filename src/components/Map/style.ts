@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { BRAND_COLORS } from '../../theme/colors';
-import { FILL_PARENT, FLOATING_SHADOW, SPACING, TOUCH_SIZE } from '../../theme/metrics';
+import { FILL_PARENT, FLOATING_SHADOW, SPACING } from '../../theme/metrics';
 
 export const styles = StyleSheet.create({
     canvas: FILL_PARENT,
@@ -20,7 +20,7 @@ export const styles = StyleSheet.create({
         pointerEvents: 'box-none',
     },
     bottomAligned: { alignItems: 'flex-end' },
-    chromeFill: { flex: 1, minHeight: TOUCH_SIZE },
+    chromeFill: { flex: 1 },
     // Where the cards leave little height, the buttons wrap into a row.
     chromeColumn: {
         maxHeight: '100%',

@@ -6,17 +6,18 @@ import { useServices } from '../../providers/runtime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsHikeActive, selectSettings } from '../../store/selectors';
 import { requestLocationIntent } from '../../store/thunks/locationIntents';
-import { openSheet, setFollowMe } from '../../store/uiSlice';
+import { setFollowMe } from '../../store/uiSlice';
+import { TOUCH_SIZE } from '../../theme/metrics';
 import { MapButton } from '../Button/IconButton';
 import { GuidanceStrip } from '../GuidanceStrip/GuidanceStrip';
 import { Column } from '../Layout/Layout';
-import { ChromeColumn, ChromeRow, MapChrome } from '../Map/MapChrome';
+import { ChromeRow, MapChrome } from '../Map/MapChrome';
 import { MapLegend } from '../Map/MapLegend';
-import { NorthButton } from '../Map/NorthButton';
 import { useClearArea } from '../Map/useClearArea';
 import { useMapController } from '../Map/useMapController';
 import { StatsBar } from '../StatsBar/StatsBar';
 import { TAB_BAR_OVERLAP } from '../TabBar/style';
+import { CornerButtons } from './CornerButtons';
 import { HikeMap } from './HikeMap';
 import { MapNotice } from './MapNotice';
 import { useCameraControl } from './useCameraControl';
@@ -51,31 +52,10 @@ export function MapScreen() {
                 <GuidanceStrip mapBearingDeg={map.viewport?.camera.bearingDeg ?? 0} />
                 <MapNotice viewport={map.viewport} />
                 <ChromeRow fill align="top" onLayout={clearArea.onLayout}>
-                    <ChromeColumn>
-                        <MapButton
-                            icon="menu"
-                            label={t('map.menu')}
-                            onPress={() => dispatch(openSheet({ type: 'menu' }))}
-                        />
-                        <MapButton
-                            icon="share-variant"
-                            label={t('share.title')}
-                            onPress={() => dispatch(requestLocationIntent({ type: 'share' }))}
-                        />
-                    </ChromeColumn>
-                    <ChromeColumn>
-                        <MapButton
-                            icon="layers-outline"
-                            label={t('layers.title')}
-                            onPress={() => dispatch(openSheet({ type: 'layers' }))}
-                        />
-                        <MapButton
-                            icon="pencil-ruler"
-                            label={t('tools.title')}
-                            onPress={() => dispatch(openSheet({ type: 'tools' }))}
-                        />
-                        <NorthButton controller={map} />
-                    </ChromeColumn>
+                    {/* On a small screen the opened guidance strip takes their place. */}
+                    {(clearArea.height ?? Infinity) >= TOUCH_SIZE && (
+                        <CornerButtons controller={map} />
+                    )}
                 </ChromeRow>
                 {map.viewport && (
                     <ChromeRow align="bottom">

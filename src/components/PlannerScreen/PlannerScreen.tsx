@@ -109,7 +109,7 @@ export function PlannerScreen({ route, navigation }: StackScreenProps<'Planner'>
                 <NameSheet
                     title={t('planner.save')}
                     initialName={t('planner.defaultName', {
-                        date: formatter.formatDate(clock.getTimeMs(), 'short'),
+                        date: formatter.formatDate(clock.getTimeMs(), 'long'),
                     })}
                     onSubmit={savePlan}
                     onClose={() => setIsNaming(false)}

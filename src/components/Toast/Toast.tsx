@@ -14,7 +14,7 @@ import { styles } from './style';
 const DURATION_MS = 6000;
 const UNDO_DURATION_MS = 12_000;
 
-export function Toast() {
+export function Toast({ isOverMap }: { isOverMap: boolean }) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const runAction = useRunAction();
@@ -37,7 +37,10 @@ export function Toast() {
         runAction(({ hike }) => hike.undoGuidanceReplacement());
     };
     return (
-        <Row role="status" style={[styles.toast, { marginBottom: insets.bottom }]}>
+        <Row
+            role="status"
+            style={[styles.toast, isOverMap && styles.overMap, { marginBottom: insets.bottom }]}
+        >
             <AppText fill variant="small" color="white" style={styles.message}>
                 {toast.message}
             </AppText>

@@ -8,11 +8,12 @@ export const styles = StyleSheet.create({
         position: 'absolute',
         start: SPACING.md,
         end: SPACING.md,
-        // Clear of the tab bar, the stats bar and the follow-me button.
-        bottom: 220,
+        bottom: 76,
         paddingStart: SPACING.lg,
         borderRadius: RADIUS.card,
         backgroundColor: BRAND_COLORS.petrol,
     },
+    // Clear of the stats bar and the follow-me button.
+    overMap: { bottom: 224 },
     message: { paddingVertical: SPACING.md },
 });

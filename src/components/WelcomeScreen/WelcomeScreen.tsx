@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
 import { completeOnboarding } from '../../store/thunks/settings';
@@ -18,6 +19,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
     const styles = useStyles();
     const dispatch = useAppDispatch();
     const insets = useSafeAreaInsets();
+    const isNarrow = useIsNarrowScreen();
     const [isLoadingSample, setIsLoadingSample] = useState(false);
 
     const loadSample = async () => {
@@ -29,7 +31,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
         <ScrollView bounces={false} contentContainerStyle={styles.screen}>
             <View style={styles.artworkSlot}>
                 <View style={styles.artwork}>
-                    <Landscape />
+                    <Landscape isCompact={isNarrow} />
                 </View>
             </View>
             <Column gap="lg" style={[styles.panel, { paddingBottom: insets.bottom + SPACING.lg }]}>
@@ -48,12 +50,14 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
                         <Button
                             grow
                             variant="plain"
+                            compact={isNarrow}
                             label={t('welcome.startEmpty')}
                             onPress={() => dispatch(completeOnboarding({ withSample: false }))}
                         />
                         <Button
                             grow
                             variant="plain"
+                            compact={isNarrow}
                             label={t('backup.restoreTitle')}
                             onPress={() => navigation.navigate('Backup')}
                         />

@@ -5,7 +5,7 @@ import {
     setNotificationChannelAsync,
 } from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { PushAlert } from '../../ports/pushChannel';
+import type { SignalMessage } from '../../ports/pushChannel';
 import type { AlertStyle } from './alertStyles';
 
 const STATUS_CHANNEL_ID = 'status-v1';
@@ -28,7 +28,7 @@ export async function prepareStatusChannel(name: string): Promise<string> {
 export async function prepareAlertChannel(
     topic: string,
     style: AlertStyle,
-    { channelName, beep, vibrate }: Pick<PushAlert, 'channelName' | 'beep' | 'vibrate'>,
+    { channelName, beep, vibrate }: SignalMessage,
 ): Promise<{ channelId: string; isAudible: boolean }> {
     const channelId = [topic, beep && 'beep', vibrate && 'vibrate', 'v1'].filter(Boolean).join('-');
     if (Platform.OS !== 'android') return { channelId, isAudible: false };

@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
-import type { PushAlert, PushChannel } from '../../ports/pushChannel';
+import type { PushAlert, PushChannel, SignalMessage } from '../../ports/pushChannel';
 import { phoneDevice } from '../phoneDevice';
 import { toPermissionStatus } from '../toPermissionStatus';
-import { getAlertStyle, URGENT_STYLE } from './alertStyles';
+import { type AlertStyle, getAlertStyle, URGENT_STYLE } from './alertStyles';
 import { prepareAlertChannel, prepareStatusChannel } from './androidChannels';
 import { playAlert } from './playAlert';
 
@@ -21,10 +21,24 @@ Notifications.setNotificationHandler({
     }),
 });
 
+function createContent(
+    { title, body, beep, vibrate }: SignalMessage,
+    style: AlertStyle,
+): Notifications.NotificationContentInput {
+    return {
+        title,
+        body,
+        sound: beep && style.soundFileName,
+        // Content with no sound and no pattern is marked silent, whatever its channel says.
+        ...(vibrate && { vibrate: style.vibrationPatternMs }),
+        interruptionLevel: style.isUrgent ? 'timeSensitive' : 'active',
+    };
+}
+
 /** Returns true if the system takes care of the sound and the vibration. */
 async function postAlertNotification(alert: PushAlert): Promise<boolean> {
     if (!(await Notifications.getPermissionsAsync()).granted) return false;
-    const { kind, title, body, beep, vibrate } = alert;
+    const { kind } = alert;
     const style = getAlertStyle(alert);
     const { channelId, isAudible } = await prepareAlertChannel(
         kind === 'test' ? 'offRoute' : kind,
@@ -33,14 +47,10 @@ async function postAlertNotification(alert: PushAlert): Promise<boolean> {
     );
     await Notifications.scheduleNotificationAsync({
         identifier: kind === 'writeFailure' ? WRITE_FAILURE_ID : GUIDANCE_ALERT_ID,
-        content: {
-            title,
-            body,
-            sound: isAudible && beep && style.soundFileName,
-            // Content with no sound and no pattern is marked silent, whatever its channel says.
-            ...(isAudible && vibrate && { vibrate: style.vibrationPatternMs }),
-            interruptionLevel: style.isUrgent ? 'timeSensitive' : 'active',
-        },
+        content: createContent(
+            isAudible ? alert : { ...alert, beep: false, vibrate: false },
+            style,
+        ),
         trigger: { channelId },
     });
     return isAudible;
@@ -85,21 +95,12 @@ export const localPushChannel: PushChannel = {
 
     dismissGuidanceAlert: () => Notifications.dismissNotificationAsync(GUIDANCE_ALERT_ID),
 
-    async scheduleStallWarning({ title, body, channelName }, delayS) {
-        const { channelId } = await prepareAlertChannel('stall', URGENT_STYLE, {
-            channelName,
-            beep: true,
-            vibrate: true,
-        });
+    async scheduleStallWarning(message, delayS) {
+        const { channelId } = await prepareAlertChannel('stall', URGENT_STYLE, message);
         await Notifications.dismissNotificationAsync(STALL_WARNING_ID);
         await Notifications.scheduleNotificationAsync({
             identifier: STALL_WARNING_ID,
-            content: {
-                title,
-                body,
-                sound: URGENT_STYLE.soundFileName,
-                interruptionLevel: 'timeSensitive',
-            },
+            content: createContent(message, URGENT_STYLE),
             trigger: {
                 type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
                 seconds: delayS,

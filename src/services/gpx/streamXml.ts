@@ -27,11 +27,12 @@ export async function streamXml(
 ): Promise<void> {
     const parseChunk = createChunkParser(handler);
     const checker = new WellFormednessChecker();
+    const rootStart = findStartTag(xml, 0, 0);
     let openTags: string[] = [];
     let start = 0;
     while (start < xml.length) {
         await task.reportProgress(start / xml.length);
-        const end = findChunkEnd(xml, start, chunkLength);
+        const end = findStartTag(xml, Math.max(start, rootStart), chunkLength);
         const chunk = openTags.map((tag) => `<${tag}>`).join('') + xml.slice(start, end);
         const tagsAtEnd = parseChunk(chunk, openTags.length);
         openTags = end < xml.length && tagsAtEnd ? tagsAtEnd : [];
@@ -113,7 +114,7 @@ function createChunkParser(handler: XmlHandler) {
 }
 
 /** The first start tag after `start + minLength` that is outside comments and CDATA. */
-function findChunkEnd(xml: string, start: number, minLength: number): number {
+function findStartTag(xml: string, start: number, minLength: number): number {
     const startTag = /<[A-Za-z]/g;
     let scanStart = start;
     startTag.lastIndex = start + minLength;

@@ -17,6 +17,7 @@ export class HikeNotifier {
     private readonly queue = new PQueue({ concurrency: 1 });
     private statusShownAtMs = -Infinity;
     private stallPostponedAtMs = -Infinity;
+    private isStallWarningAudible = false;
 
     constructor(private readonly context: CoreContext) {}
 
@@ -46,20 +47,24 @@ export class HikeNotifier {
         await this.showStatus(recording);
     }
 
-    scheduleStallWarning(): Promise<void> {
-        const { push, clock, localizer } = this.context;
+    scheduleStallWarning(isAudible: boolean): Promise<void> {
+        const { push, clock, localizer, settings } = this.context;
+        this.isStallWarningAudible = isAudible;
         this.stallPostponedAtMs = clock.getTimeMs();
         const message = {
             title: localizer.t('notification.title.stall'),
             body: localizer.t('notification.stallBody'),
             channelName: localizer.t('notification.channel.stall'),
+            beep: isAudible && settings.current.beep,
+            vibrate: isAudible && settings.current.vibrate,
         };
         return this.enqueueCall(() => push.scheduleStallWarning(message, STALL_DELAY_S));
     }
 
-    async postponeStallWarning(): Promise<void> {
-        if (this.hasElapsed(this.stallPostponedAtMs, STALL_POSTPONE_INTERVAL_MS))
-            await this.scheduleStallWarning();
+    async postponeStallWarning(isAudible: boolean): Promise<void> {
+        const isDue = this.hasElapsed(this.stallPostponedAtMs, STALL_POSTPONE_INTERVAL_MS);
+        if (isDue || isAudible !== this.isStallWarningAudible)
+            await this.scheduleStallWarning(isAudible);
     }
 
     cancelStallWarning(): Promise<void> {

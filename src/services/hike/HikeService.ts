@@ -118,6 +118,12 @@ export class HikeService {
         return this.runCommand(() => this.guide.setMuted(isMuted));
     }
 
+    /** False while the hiker is only approaching a route, at home or in a car: nothing may sound. */
+    private hasHikeStarted(): boolean {
+        const isRecording = this.recorder.status?.state === 'recording';
+        return isRecording || (this.isHikeActive() && this.guide.status?.state !== 'approaching');
+    }
+
     /** Returns the notifications and system calls that it has started. */
     private async processPendingFixes(): Promise<Promise<void>[]> {
         const { clock, events } = this.context;
@@ -137,7 +143,8 @@ export class HikeService {
         if (recording?.hasWriteFailed && !hadWriteFailed)
             sideEffects.push(this.notifier.raiseWriteFailure());
         if (this.isHikeActive()) {
-            if (fixes.some(isUsableFix)) sideEffects.push(this.notifier.postponeStallWarning());
+            if (fixes.some(isUsableFix))
+                sideEffects.push(this.notifier.postponeStallWarning(this.hasHikeStarted()));
         } else {
             // Ends the task after an arrival, and a leftover task in a fresh runtime.
             sideEffects.push(this.locationController.syncUpdates());
@@ -148,16 +155,16 @@ export class HikeService {
     }
 
     private async runCommand<Result>(command: () => Promise<Result>): Promise<Result> {
-        const wasActive = this.isHikeActive();
+        const hadStarted = this.hasHikeStarted();
         const result = await this.queue.add(command);
-        await this.syncSystem({ restartStallTimer: !wasActive });
+        await this.syncSystem({ restartStallTimer: !hadStarted });
         return result;
     }
 
     private async syncSystem({ restartStallTimer }: { restartStallTimer: boolean }): Promise<void> {
         await this.locationController.syncUpdates();
         if (!this.isHikeActive()) await this.notifier.cancelStallWarning();
-        else if (restartStallTimer) await this.notifier.scheduleStallWarning();
+        else if (restartStallTimer) await this.notifier.scheduleStallWarning(this.hasHikeStarted());
         if (this.guide.status?.state !== 'offRoute') await this.notifier.dismissGuidanceAlert();
         await this.notifier.showStatus(this.recorder.status);
     }

@@ -30,7 +30,9 @@ export function parseLocationLink(url: string): SharedLocation | null {
     const appLink = /^tarnway:\/*location\/?\?(.*)$/i.exec(url.trim());
     if (appLink) {
         const parameters = new URLSearchParams(appLink[1]);
-        return parsePosition(`${parameters.get('lat')} , ${parameters.get('lon')}`, null);
+        const position = `${parameters.get('lat')},${parameters.get('lon')}`;
+        // A third field would be a decimal comma, which a `geo:` link reads as a height.
+        return position.split(',').length === 2 ? parsePosition(position, null) : null;
     }
 
     const geoLink = /^geo:\/*([^?&]*)[?&]?(.*)$/i.exec(url.trim());

@@ -90,10 +90,10 @@ function findSplitIndex(tokens: string[]): number | null {
     const commas = findIndices((token) => token === ',');
     if (commas.length === 1) return commas[0];
     const degrees = findIndices((token) => token.endsWith('°'));
+    // With a single hemisphere letter, "45 30 N" is more likely one angle than two.
+    if (hemispheres.length > 0) return null;
     const numbers = findIndices(isNumber);
-    const splitIndex = degrees.length === 2 ? degrees[1] : numbers[numbers.length / 2];
-    // A lone hemisphere letter between the angles could belong to either.
-    return splitIndex === undefined || isHemisphere(tokens[splitIndex - 1]) ? null : splitIndex;
+    return degrees.length === 2 ? degrees[1] : (numbers[numbers.length / 2] ?? null);
 }
 
 function parseAngle(tokens: string[]): number | CoordinateProblem {
