@@ -53,6 +53,7 @@ export function connectStore({ dispatch, getState }: AppStore, services: Service
         if (style === 'outdoors') void dispatch(fallBackToDefaultStyle('keyRejected'));
     });
 
+    if (services.hike.hasHikeStarted()) dispatch(setFollowMe(true));
     network.subscribeToConnectivity((isOnline) => updateState({ isOnline }));
     void network.isOnline().then((isOnline) => updateState({ isOnline }));
     push.subscribeToTaps(() => dispatch(showMap()));

@@ -119,7 +119,7 @@ export class HikeService {
     }
 
     /** False while the hiker is only approaching a route, at home or in a car: nothing may sound. */
-    private hasHikeStarted(): boolean {
+    hasHikeStarted(): boolean {
         const isRecording = this.recorder.status?.state === 'recording';
         return isRecording || (this.isHikeActive() && this.guide.status?.state !== 'approaching');
     }
