@@ -1,4 +1,4 @@
-export interface TileRequest {
+interface TileRequest {
     url: string;
     /** The validator of a stored copy, for a conditional request. */
     etag: string | null;

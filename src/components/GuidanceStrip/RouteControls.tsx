@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useRunAction } from '../../providers/runtime';
 import { useAppDispatch } from '../../store/hooks';
-import { stopGuidance } from '../../store/thunks/guidance';
 import { openSheet } from '../../store/uiSlice';
 import { Button } from '../Button/Button';
 import { IconButton } from '../Button/IconButton';
 import { Row } from '../Layout/Layout';
 import { PauseButton } from '../StatsBar/PauseButton';
+import { StopGuidanceButton } from './StopGuidanceButton';
 
 export function RouteControls({ isPaused }: { isPaused: boolean }) {
     const { t } = useTranslation();
@@ -23,14 +23,7 @@ export function RouteControls({ isPaused }: { isPaused: boolean }) {
                     label={t('guidance.reverse')}
                     onPress={() => runAction(({ hike }) => hike.reverseGuidance())}
                 />
-                <Button
-                    grow
-                    compact
-                    variant="tonal"
-                    icon="close"
-                    label={t('guidance.stop')}
-                    onPress={() => dispatch(stopGuidance())}
-                />
+                <StopGuidanceButton />
             </Row>
             <PauseButton
                 isPaused={isPaused}

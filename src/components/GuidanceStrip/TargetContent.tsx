@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useSignal } from '../../hooks/useSignal';
 import { useFormatter } from '../../providers/runtime';
 import type { TargetGuidanceStatus } from '../../services/guidance/guidanceStatus';
-import { useAppDispatch } from '../../store/hooks';
-import { stopGuidance } from '../../store/thunks/guidance';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { Column, Row } from '../Layout/Layout';
 import { PauseButton } from '../StatsBar/PauseButton';
 import { StatusPill } from '../StatusPill/StatusPill';
 import { DirectionArrow, Headline } from './Headline';
+import { StopGuidanceButton } from './StopGuidanceButton';
 import { useStyles } from './style';
 
 export function TargetContent({
@@ -22,7 +21,6 @@ export function TargetContent({
 }) {
     const { t } = useTranslation();
     const styles = useStyles();
-    const dispatch = useAppDispatch();
     const navigation = useNavigation();
     const { bearingDeg, isPaused } = guidance;
     return (
@@ -55,14 +53,7 @@ export function TargetContent({
                     label={t('compass.title')}
                     onPress={() => navigation.navigate('Compass')}
                 />
-                <Button
-                    grow
-                    compact
-                    variant="tonal"
-                    icon="close"
-                    label={t('guidance.stop')}
-                    onPress={() => dispatch(stopGuidance())}
-                />
+                <StopGuidanceButton />
                 <PauseButton
                     isPaused={isPaused}
                     label={t(isPaused ? 'guidance.resume' : 'guidance.pause')}

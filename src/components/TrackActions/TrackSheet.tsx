@@ -5,6 +5,7 @@ import type { Track } from '../../model/track';
 import { Button } from '../Button/Button';
 import { Column, Row } from '../Layout/Layout';
 import { Sheet } from '../Sheet/Sheet';
+import { TrackActionRow } from './TrackActionRow';
 import { TrackAppearance } from './TrackAppearance';
 import { TrackOverview } from './TrackOverview';
 import { useTrackActions } from './useTrackActions';
@@ -36,32 +37,15 @@ function LoadedTrackSheet({ track }: { track: Track }) {
                         onPress={() => openScreen('TrackDetail', { trackId: track.id })}
                     />
                 </Row>
-                <Row wrap>
-                    <Button
-                        grow
-                        compact
-                        variant="tonal"
-                        icon="pencil-outline"
-                        label={t('tracks.rename')}
-                        onPress={actions.renameTrack}
-                    />
-                    <Button
-                        grow
-                        compact
-                        variant="tonal"
-                        icon="export-variant"
-                        label={t('common.export')}
-                        onPress={actions.exportTrack}
-                    />
-                    <Button
-                        grow
-                        compact
-                        variant="tonalDanger"
-                        icon="trash-can-outline"
-                        label={t('common.delete')}
-                        onPress={actions.deleteTrack}
-                    />
-                </Row>
+                <TrackActionRow
+                    track={track}
+                    variant="tonal"
+                    firstAction={{
+                        icon: 'pencil-outline',
+                        label: t('tracks.rename'),
+                        onPress: actions.renameTrack,
+                    }}
+                />
             </Column>
             <TrackAppearance track={track} />
         </Sheet>

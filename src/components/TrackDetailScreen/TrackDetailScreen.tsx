@@ -10,11 +10,12 @@ import { useServices } from '../../providers/runtime';
 import { useAppDispatch } from '../../store/hooks';
 import { showTrackOnMap } from '../../store/thunks/tracks';
 import { Button } from '../Button/Button';
-import { Card, Row } from '../Layout/Layout';
+import { Card } from '../Layout/Layout';
 import { ListRow } from '../ListRow/ListRow';
 import { createDotOverlay, createTrackOverlay } from '../Map/layers/trackOverlays';
 import { useWaypointOverlay } from '../Map/useLibraryOverlays';
 import { HeroPage } from '../Page/HeroPage';
+import { TrackActionRow } from '../TrackActions/TrackActionRow';
 import { TrackAppearance } from '../TrackActions/TrackAppearance';
 import { useTrackActions } from '../TrackActions/useTrackActions';
 import { ElevationCard } from './ElevationCard';
@@ -58,32 +59,15 @@ function TrackDetail({ track, shape: { outline, profile } }: { track: Track; sha
                 label={t('tracks.follow')}
                 onPress={actions.followTrack}
             />
-            <Row wrap>
-                <Button
-                    grow
-                    compact
-                    variant="card"
-                    icon="swap-vertical"
-                    label={t('guidance.reverse')}
-                    onPress={actions.reverseTrack}
-                />
-                <Button
-                    grow
-                    compact
-                    variant="card"
-                    icon="export-variant"
-                    label={t('common.export')}
-                    onPress={actions.exportTrack}
-                />
-                <Button
-                    grow
-                    compact
-                    variant="cardDanger"
-                    icon="trash-can-outline"
-                    label={t('common.delete')}
-                    onPress={actions.deleteTrack}
-                />
-            </Row>
+            <TrackActionRow
+                track={track}
+                variant="card"
+                firstAction={{
+                    icon: 'swap-vertical',
+                    label: t('guidance.reverse'),
+                    onPress: actions.reverseTrack,
+                }}
+            />
             <Card gap="xs">
                 <ListRow
                     icon="map-search-outline"
