@@ -1,8 +1,9 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 
-/** Published as ES modules only, which Jest cannot load untransformed. */
-const ES_MODULE_PACKAGES = [
+/** These need Babel, for ES module syntax or for worklets. */
+const TRANSFORMED_PACKAGES = [
     '@exodus/bytes',
+    '@gorhom',
     '@mapbox/tilebelt',
     '@maplibre',
     '@reduxjs',
@@ -25,7 +26,7 @@ const ES_MODULE_PACKAGES = [
 const commonOptions = {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+        pattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
     ),
 };
 

@@ -3,5 +3,5 @@ import { listenOnLoopback } from '../server/listenOnLoopback';
 import { runExpo } from './expoCli';
 
 const [port] = process.argv.slice(2).map(Number);
-runExpo('export', 'dev', '--platform', 'web', '--output-dir', 'dist');
+runExpo('export', '--platform', 'web', '--output-dir', 'dist', 'dev');
 void listenOnLoopback(sirv('dev/dist'), port);

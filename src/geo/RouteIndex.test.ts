@@ -1,5 +1,5 @@
 import CheapRuler from 'cheap-ruler';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { toCoordinate } from './outline';
 import { Route } from './Route';
 import { RouteIndex } from './RouteIndex';

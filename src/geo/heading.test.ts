@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getMagneticHeadingDeg } from './heading';
 import { RADIANS_PER_DEGREE, wrapDegrees } from './sphere';
 

@@ -1,5 +1,5 @@
 import { pointToTile } from '@mapbox/tilebelt';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { wrapDegrees } from './sphere';
 import { countTiles, listTiles } from './tileGrid';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { WAYPOINT_COLOUR_NAMES, WAYPOINT_SYMBOLS } from '../../src/model/waypoint';
 import { loadSampleHike } from '../../src/services/gpx/loadSampleHike';
 import { LongTask } from '../../src/services/LongTask';

@@ -1,10 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import * as Location from 'expo-location';
 import * as Network from 'expo-network';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { Suspense } from 'react';
 import { AppState } from 'react-native';
 import '../../index';
 
@@ -12,6 +11,7 @@ jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent:
 jest.mock('expo-location');
 jest.mock('expo-network');
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-sensors', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn(), isTaskRegisteredAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
     Paths: {},
@@ -25,6 +25,10 @@ jest.mock(
     'react-native-safe-area-context',
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+    __esModule: true,
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('expo-sqlite', () => ({
     async openDatabaseAsync() {
         const { toSqliteConnection } = jest.requireActual('../../dev/node/toSqliteConnection');
@@ -38,7 +42,7 @@ jest.mock('expo-sqlite', () => ({
 const [RootComponent] = registerRootComponent.mock.lastCall;
 const [, runLocationTask] = defineTask.mock.lastCall;
 const GRANTED = { status: 'granted', granted: true };
-const LOAD_TIMEOUT = { timeout: 200_000 };
+const LOAD_TIMEOUT = { timeout: 60_000 };
 
 beforeEach(() => {
     AppState.currentState = 'active';
@@ -52,8 +56,16 @@ beforeEach(() => {
     Location.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
 });
 
+// A phone has no Buffer, and a library that finds one at import assumes that it runs in Node.
+beforeAll(async () => {
+    const { Buffer } = global;
+    delete global.Buffer;
+    await import('../../src/App');
+    global.Buffer = Buffer;
+}, 600_000);
+
 test('the production entry mounts, records from the location task and shows the distance', async () => {
-    render(<RootComponent />, { wrapper: Suspense });
+    await renderAsync(<RootComponent />);
     fireEvent.press(await screen.findByRole('button', { name: 'Start empty' }, LOAD_TIMEOUT));
     fireEvent.press(await screen.findByRole('button', { name: 'Record' }, LOAD_TIMEOUT));
     fireEvent.press(await screen.findByRole('button', { name: 'Done' }, LOAD_TIMEOUT));
@@ -73,4 +85,4 @@ test('the production entry mounts, records from the location task and shows the 
     }));
     await act(() => runLocationTask({ data: { locations } }));
     expect(screen.getByLabelText('Distance 22 m')).toBeOnTheScreen();
-}, 300_000);
+});

@@ -4,7 +4,7 @@ import baseConfig from '../../playwright.config';
 export default defineConfig({
     ...baseConfig,
     testDir: __dirname,
-    timeout: 400_000,
+
     projects: [
         { name: 'light-en' },
         { name: 'dark-ar', use: { locale: 'ar', colorScheme: 'dark' } },

@@ -1,4 +1,4 @@
-export function createCircle(radiusM, [eastM, northM] = [0, 0]) {
+function createCircle(radiusM, [eastM, northM] = [0, 0]) {
     return Array.from({ length: 61 }, (_point, index) => {
         const angle = (index / 60) * 2 * Math.PI;
         return [eastM + radiusM * Math.sin(angle), northM + radiusM * (1 - Math.cos(angle))];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { XMLValidator } from 'fast-xml-parser';
 import { LongTask } from '../LongTask';
 import { streamXml } from './streamXml';

@@ -149,6 +149,11 @@ export class AppDriver {
         await this.tap('common.done');
     }
 
+    async startRecording() {
+        await this.tap('recording.record');
+        await expect(this.getByRole('button', 'recording.stop')).toBeVisible();
+    }
+
     async openTool(key) {
         await this.tap('tools.title');
         await this.tapRow(key);

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-const SETTLE_MS = 600;
+const SETTLE_MS = 900;
 const GRID_COLOR = [0xe4, 0xec, 0xea];
 
 /** Reads and operates the front map. */
@@ -47,11 +47,15 @@ export class MapDriver {
         }));
     }
 
+    /** `originalEvent` makes the app treat the move as a gesture. */
     async jumpTo({ lat, lon, zoom }) {
-        await this.container.evaluate(({ map }, options) => void map.jumpTo(options), {
-            center: [lon, lat],
-            zoom,
-        });
+        await this.container.evaluate(
+            ({ map }, options) => void map.jumpTo(options, { originalEvent: {} }),
+            {
+                center: [lon, lat],
+                zoom,
+            },
+        );
         await this.waitUntilIdle();
     }
 
@@ -62,24 +66,41 @@ export class MapDriver {
         );
     }
 
-    countDrawnFeatures(layerId) {
+    countDrawnFeatures(layerIdPrefix) {
         return this.container.evaluate(
-            ({ map }, id) => map.queryRenderedFeatures({ layers: [id] }).length,
-            layerId,
+            ({ map }, prefix) =>
+                map?.queryRenderedFeatures().filter(({ layer }) => layer.id.startsWith(prefix))
+                    .length,
+            layerIdPrefix,
         );
     }
 
     /** The share of the screen's central area that shows the blank grid instead of tiles. */
     async measureBlankFraction() {
-        const { data, width, height } = PNG.sync.read(
-            await this.page.screenshot({ clip: { x: 70, y: 250, width: 250, height: 300 } }),
-        );
+        const { data, width, height } = await this.captureCenter();
         let blankCount = 0;
         for (let offset = 0; offset < data.length; offset += 4) {
             if (GRID_COLOR.every((channel, index) => Math.abs(data[offset + index] - channel) <= 1))
                 blankCount++;
         }
         return blankCount / (width * height);
+    }
+
+    /** The share of pixels that belong to a faint line one pixel wide, such as a contour. */
+    async measureSharpness() {
+        const { data, width, height } = await this.captureCenter();
+        let linePixelCount = 0;
+        for (let offset = 6; offset < data.length - 4; offset += 4) {
+            const blueDepth = Math.min(data[offset - 4], data[offset + 4]) - data[offset];
+            if (blueDepth > 8 && data[offset] > 100) linePixelCount++;
+        }
+        return linePixelCount / (width * height);
+    }
+
+    private async captureCenter() {
+        return PNG.sync.read(
+            await this.page.screenshot({ clip: { x: 70, y: 250, width: 250, height: 300 } }),
+        );
     }
 
     async drag(from, to, { holdMs = 0, button = 'left' } = {}) {
