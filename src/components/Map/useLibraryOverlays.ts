@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import type { Bounds } from '../../geo/bounds';
+import { type Bounds, containsPosition } from '../../geo/bounds';
 import type { Viewport } from '../../geo/viewport';
 import { useServices } from '../../providers/runtime';
 import { runIsolated } from '../../services/events';
@@ -22,26 +22,28 @@ function getLoadedBounds(viewport: Viewport): Bounds {
     ];
 }
 
+function useLoadedBounds(viewport: Viewport | null): Bounds {
+    const [west, south, east, north] = viewport ? getLoadedBounds(viewport) : [0, 0, 0, 0];
+    return useMemo(() => [west, south, east, north], [west, south, east, north]);
+}
+
 function useDrawnTracks(viewport: Viewport | null): DrawnTrack[] {
     const { tracks, events } = useServices();
     const revision = useAppSelector((state) => state.service.trackRevision);
     const [drawnTracks, setDrawnTracks] = useState<DrawnTrack[]>([]);
     const loadedTracksRef = useRef(drawnTracks);
-    const [west, south, east, north] = viewport ? getLoadedBounds(viewport) : [0, 0, 0, 0];
+    const bounds = useLoadedBounds(viewport);
 
     useEffect(() => {
         let isCurrent = true;
         void runIsolated(events, async () => {
-            loadedTracksRef.current = await tracks.listDrawnTracks(
-                [west, south, east, north],
-                loadedTracksRef.current,
-            );
+            loadedTracksRef.current = await tracks.listDrawnTracks(bounds, loadedTracksRef.current);
             if (isCurrent) setDrawnTracks(loadedTracksRef.current);
         });
         return () => {
             isCurrent = false;
         };
-    }, [tracks, events, revision, west, south, east, north]);
+    }, [tracks, events, revision, bounds]);
     return drawnTracks;
 }
 
@@ -50,19 +52,25 @@ interface HiddenRecords {
     waypointId?: string;
 }
 
-export function useWaypointOverlay(hiddenWaypointId?: string) {
+export function useWaypointOverlay(viewport: Viewport | null, hiddenWaypointId?: string) {
+    const bounds = useLoadedBounds(viewport);
     const waypoints = useAppSelector(selectWaypoints);
     return useMemo(
         () =>
             createMarkerOverlay(
                 'waypoints',
-                waypoints.filter(({ id }) => id !== hiddenWaypointId).map(toWaypointMarker),
+                waypoints
+                    .filter(
+                        (waypoint) =>
+                            waypoint.id !== hiddenWaypointId && containsPosition(bounds, waypoint),
+                    )
+                    .map(toWaypointMarker),
             ),
-        [waypoints, hiddenWaypointId],
+        [waypoints, hiddenWaypointId, bounds],
     );
 }
 
-/** The saved tracks in view and all waypoints. */
+/** The saved tracks and the waypoints in view. */
 export function useLibraryOverlays(
     viewport: Viewport | null,
     { trackId, waypointId }: HiddenRecords = {},
@@ -72,5 +80,5 @@ export function useLibraryOverlays(
         () => createTrackOverlay(drawnTracks.filter(({ id }) => id !== trackId)),
         [drawnTracks, trackId],
     );
-    return { drawnTracks, trackOverlay, waypointOverlay: useWaypointOverlay(waypointId) };
+    return { drawnTracks, trackOverlay, waypointOverlay: useWaypointOverlay(viewport, waypointId) };
 }

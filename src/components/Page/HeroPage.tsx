@@ -2,28 +2,37 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Bounds } from '../../geo/bounds';
+import type { LatLon } from '../../geo/sphere';
 import type { MapOverlay } from '../../ports/mapView';
 import { SPACING } from '../../theme/metrics';
+import { createDotOverlay } from '../Map/layers/trackOverlays';
 import { MapCanvas } from '../Map/MapCanvas';
 import { MapCredit } from '../Map/MapCredit';
+import { useWaypointOverlay } from '../Map/useLibraryOverlays';
 import { useMapController } from '../Map/useMapController';
 import { BackButton } from './Page';
 import { HERO_HEIGHT, useStyles } from './style';
 
 interface Props {
     bounds: Bounds;
-    overlays: MapOverlay[];
+    trackOverlay?: MapOverlay;
+    markedPosition?: LatLon | null;
     children: ReactNode;
 }
 
 /** A fixed map above stacked cards, with a floating back button. */
-export function HeroPage({ bounds, overlays, children }: Props) {
+export function HeroPage({ bounds, trackOverlay, markedPosition, children }: Props) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const map = useMapController({
         bounds,
         padding: { top: insets.top + 32, bottom: 68, horizontal: 72 },
     });
+    const overlays = [
+        ...(trackOverlay ? [trackOverlay] : []),
+        useWaypointOverlay(map.viewport),
+        createDotOverlay(markedPosition ? [markedPosition] : []),
+    ];
     return (
         <View style={styles.page}>
             <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>

@@ -12,8 +12,7 @@ import { showTrackOnMap } from '../../store/thunks/tracks';
 import { Button } from '../Button/Button';
 import { Card } from '../Layout/Layout';
 import { ListRow } from '../ListRow/ListRow';
-import { createDotOverlay, createTrackOverlay } from '../Map/layers/trackOverlays';
-import { useWaypointOverlay } from '../Map/useLibraryOverlays';
+import { createTrackOverlay } from '../Map/layers/trackOverlays';
 import { HeroPage } from '../Page/HeroPage';
 import { TrackActionRow } from '../TrackActions/TrackActionRow';
 import { TrackAppearance } from '../TrackActions/TrackAppearance';
@@ -41,17 +40,17 @@ function TrackDetail({ track, shape: { outline, profile } }: { track: Track; sha
     const actions = useTrackActions(track);
     const [scrubbedM, setScrubbedM] = useState<number | null>(null);
     const locateFraction = useMemo(() => createOutlineLocator(outline), [outline]);
-    const overlays = [
-        useMemo(
-            () => createTrackOverlay([{ colour: track.colour, outline }]),
-            [track.colour, outline],
-        ),
-        useWaypointOverlay(),
-        createDotOverlay(scrubbedM === null ? [] : [locateFraction(scrubbedM / track.distanceM)]),
-    ];
+    const trackOverlay = useMemo(
+        () => createTrackOverlay([{ colour: track.colour, outline }]),
+        [track.colour, outline],
+    );
 
     return (
-        <HeroPage bounds={track.bounds} overlays={overlays}>
+        <HeroPage
+            bounds={track.bounds}
+            trackOverlay={trackOverlay}
+            markedPosition={scrubbedM === null ? null : locateFraction(scrubbedM / track.distanceM)}
+        >
             <TrackFiguresCard track={track} onRename={actions.renameTrack} />
             <ElevationCard profile={profile} scrubbedM={scrubbedM} onScrub={setScrubbedM} />
             <Button

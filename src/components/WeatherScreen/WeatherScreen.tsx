@@ -15,7 +15,7 @@ import { CreditLink } from '../AppText/CreditLink';
 import { RecordTitle } from '../AppText/RecordTitle';
 import { IconButton } from '../Button/IconButton';
 import { Card, Column, Row } from '../Layout/Layout';
-import { useWaypointOverlay } from '../Map/useLibraryOverlays';
+
 import { Notice } from '../Notice/Notice';
 import { HeroPage } from '../Page/HeroPage';
 import { Spinner } from '../ProgressBar/Spinner';
@@ -57,7 +57,6 @@ function WaypointWeather({ waypoint }: { waypoint: Waypoint }) {
                     offsetPosition(waypoint, offsetM, offsetM),
                 ),
             )}
-            overlays={[useWaypointOverlay()]}
         >
             <Card>
                 <Row>
