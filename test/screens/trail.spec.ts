@@ -63,12 +63,13 @@ test('first launch and a guided hike', async ({ app }) => {
 });
 
 test('permission states and failures', async ({ app }) => {
-    await app.startWithSample();
+    await app.startWithSample({});
     const accessByState = {
         denied: { foreground: 'denied' },
         blocked: { foreground: 'blocked' },
         off: { isServiceEnabled: false },
         approximate: { isPrecise: false },
+        expired: { foreground: 'undetermined' },
     };
     for (const [state, access] of Object.entries(accessByState)) {
         await app.updatePhone({ access: { ...ALL_PERMISSIONS.access, ...access } });

@@ -9,7 +9,10 @@ import { Spinner } from '../ProgressBar/Spinner';
 import { styles } from './style';
 
 async function loadLicences() {
-    return (await import('../../../assets/licences.json')).default;
+    const { default: groups } = await import('../../../assets/licences.json');
+    return groups
+        .flatMap(({ packages, ...licence }) => packages.map((name) => ({ name, ...licence })))
+        .sort((first, second) => (first.name < second.name ? -1 : 1));
 }
 
 export function LicencesScreen() {
@@ -19,10 +22,10 @@ export function LicencesScreen() {
     return (
         <Page isStacked title={t('about.licences')}>
             <Card gap="xs">
-                {licences?.map(({ packages, licence, text }, index) => (
+                {licences?.map(({ name, licence, text }, index) => (
                     <Fragment key={index}>
                         <ListRow
-                            title={isolateLeftToRight(packages.join(', '))}
+                            title={isolateLeftToRight(name)}
                             subtitle={licence}
                             trailingIcon={index === expandedIndex ? 'chevron-up' : 'chevron-down'}
                             onPress={() => setExpandedIndex(index === expandedIndex ? null : index)}
