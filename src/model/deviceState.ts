@@ -4,6 +4,8 @@ import type { Camera } from '../geo/viewport';
 export interface DeviceState {
     isOnboarded: boolean;
     camera: Camera | null;
+    /** A track's kind cannot tell this, because it may have been recorded on another phone. */
+    lastRecordedTrackId: string | null;
     /** Distinguishes an expired or revoked permission from one that was never granted. */
     wasLocationGranted: boolean;
     /** iOS reports a refused "Always" as undetermined after a restart. */
@@ -16,6 +18,7 @@ export interface DeviceState {
 export const DEFAULT_DEVICE_STATE: DeviceState = {
     isOnboarded: false,
     camera: null,
+    lastRecordedTrackId: null,
     wasLocationGranted: false,
     wasBackgroundRequested: false,
     wasReadinessShown: false,

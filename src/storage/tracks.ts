@@ -36,14 +36,6 @@ export async function selectTrack(sql: SqlExecutor, id: string): Promise<Track |
     return row ? toTrack(row) : null;
 }
 
-export async function selectLastRecordedTrack(sql: SqlExecutor): Promise<Track | null> {
-    const [row] = await sql.query<TrackRow>(
-        `${SELECT_SAVED_TRACKS} AND kind = 'recorded' AND NOT isSample
-        ORDER BY createdAt DESC LIMIT 1`,
-    );
-    return row ? toTrack(row) : null;
-}
-
 export async function selectVisibleTracks(
     sql: SqlExecutor,
     bounds: Bounds,

@@ -131,3 +131,18 @@ describe('following', () => {
         expect(getStatus().remainingM).toBeCloseTo(600, -1);
     });
 });
+
+test('a second Retrace keeps the way back instead of leading to the turning point', async () => {
+    const { guidanceLauncher } = hiker.services;
+    const startRetrace = async () =>
+        guidanceLauncher.returnToStart(await guidanceLauncher.findReturnPath(), 'retrace');
+    await hiker.hike.startRecording();
+    await hiker.walkTo([0, 600]);
+    await startRetrace();
+    await hiker.walkAlong([
+        [0, 200],
+        [90, 200],
+    ]);
+    await startRetrace();
+    expect(getStatus().remainingM).toBeCloseTo(200, -2);
+});

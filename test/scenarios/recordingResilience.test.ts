@@ -121,3 +121,13 @@ describe('a paused hike', () => {
         expect(hiker.hike.recorder.status.gap).toBeNull();
     });
 });
+
+test.each([
+    ['an inaccurate fix', () => hiker.standStill(1, { accuracy: 60 })],
+    ['a pause', () => hiker.hike.setPaused(true)],
+])('a gap that ends with %s is named', async (_description, endGap) => {
+    await hiker.standStill(1);
+    hiker.skipTime(3600);
+    await endGap();
+    expect(hiker.hike.recorder.status.gap.totalS).toBeCloseTo(3600, -1);
+});

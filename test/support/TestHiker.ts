@@ -19,6 +19,8 @@ export class TestHiker {
     position = ORIGIN;
     /** Standard deviation of the receiver's slow drift. */
     driftSigmaM = 0;
+    /** The receiver's time minus the phone's. */
+    fixTimeOffsetS = 0;
     services;
     private driftM = [0, 0];
     private readonly sampleNormal = randomNormal.source(randomLcg(0.42))();
@@ -85,7 +87,7 @@ export class TestHiker {
         );
         const { lat, lon } = offsetPosition(this.position, this.driftM[0], this.driftM[1]);
         return {
-            timestamp: this.phone.state.timeMs,
+            timestamp: this.phone.state.timeMs + this.fixTimeOffsetS * 1000,
             coords: {
                 latitude: lat,
                 longitude: lon,

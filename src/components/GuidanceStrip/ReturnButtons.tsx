@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectGuidance } from '../../store/selectors';
 import type { ReturnMode } from '../../store/sheets';
 import { requestLocationIntent } from '../../store/thunks/locationIntents';
 import { AppText } from '../AppText/AppText';
@@ -10,18 +11,21 @@ import { useStyles } from './style';
 export function ReturnButtons({ variant }: { variant: 'tonal' | 'onAlarm' }) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
+    const isRetracing = useAppSelector((state) => selectGuidance(state)?.mode === 'retrace');
     const returnToStart = (mode: ReturnMode) =>
         dispatch(requestLocationIntent({ type: 'returnToStart', mode }));
     return (
         <>
-            <Button
-                grow
-                compact
-                variant={variant}
-                icon="keyboard-return"
-                label={t('guidance.retrace')}
-                onPress={() => returnToStart('retrace')}
-            />
+            {!isRetracing && (
+                <Button
+                    grow
+                    compact
+                    variant={variant}
+                    icon="keyboard-return"
+                    label={t('guidance.retrace')}
+                    onPress={() => returnToStart('retrace')}
+                />
+            )}
             <Button
                 grow
                 compact

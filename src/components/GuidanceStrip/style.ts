@@ -16,5 +16,6 @@ export const useStyles = createStyleHook((colors) => ({
         backgroundColor: colors.card,
     },
     returnLabel: { paddingStart: SPACING.xs, paddingEnd: SPACING.md },
-    returnButtons: { flexGrow: 1, maxWidth: '100%' },
+    // Without a basis, Yoga measures a row of growing children at full width and always wraps it.
+    returnButtons: { flexGrow: 1, flexBasis: 220 },
 }));

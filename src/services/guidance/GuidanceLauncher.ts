@@ -2,7 +2,7 @@ import { Route } from '../../geo/Route';
 import { RouteIndex } from '../../geo/RouteIndex';
 import type { LatLon } from '../../geo/sphere';
 import { selectTrackPoints } from '../../storage/trackPoints';
-import { selectLastRecordedTrack, selectTrack } from '../../storage/tracks';
+import { selectTrack } from '../../storage/tracks';
 import type { CoreContext } from '../context';
 import type { HikeService } from '../hike/HikeService';
 import { RouteGuidance, type RouteOptions } from './RouteGuidance';
@@ -33,16 +33,6 @@ export class GuidanceLauncher {
 
     /** Returns false if the track is too short to follow. */
     async followTrack(trackId: string, reversed: boolean): Promise<boolean> {
-        const status = this.hike.guide.status;
-        if (
-            status?.mode === 'follow' &&
-            status.subjectId === trackId &&
-            status.state !== 'arrived'
-        ) {
-            if (status.reversed !== reversed) await this.hike.reverseGuidance();
-            if (status.isPaused) await this.hike.setPaused(false);
-            return true;
-        }
         const track = await selectTrack(this.context.database, trackId);
         if (!track || track.pointCount < 2) return false;
         const route = Route.fromPoints(await selectTrackPoints(this.context.database, trackId));
@@ -63,9 +53,13 @@ export class GuidanceLauncher {
 
     /** Null if there is no recording with at least two points. */
     async findReturnPath(): Promise<ReturnPath | null> {
-        const { database } = this.context;
+        const { database, deviceState } = this.context;
+        const { lastRecordedTrackId } = deviceState.current;
         const recording = this.hike.recorder.status;
-        const savedTrack = recording ? null : await selectLastRecordedTrack(database);
+        const savedTrack =
+            !recording && lastRecordedTrackId
+                ? await selectTrack(database, lastRecordedTrackId)
+                : null;
         const trackId = recording?.trackId ?? savedTrack?.id;
         if (!trackId) return null;
         const points = await (recording
@@ -89,9 +83,23 @@ export class GuidanceLauncher {
             : this.navigateToTarget({ ...subject, ...route.getPoint(0) });
     }
 
-    private followRoute(route: Route, options: RouteOptions): Promise<void> {
-        return this.hike.replaceGuidance(
-            RouteGuidance.create(route, options, this.context.clock.getTimeMs()),
-        );
+    /**
+     * Guidance that is already running keeps its route and progress. A recording that has grown
+     * during a retrace would otherwise lead back to the turning point first.
+     */
+    private async followRoute(route: Route, options: RouteOptions): Promise<void> {
+        const { hike } = this;
+        const { status } = hike.guide;
+        const isRunning =
+            status?.mode === options.mode &&
+            status.subjectId === options.subjectId &&
+            status.state !== 'arrived';
+        if (!isRunning) {
+            return hike.replaceGuidance(
+                RouteGuidance.create(route, options, this.context.clock.getTimeMs()),
+            );
+        }
+        if (status.reversed !== options.reversed) await hike.reverseGuidance();
+        if (status.isPaused) await hike.setPaused(false);
     }
 }

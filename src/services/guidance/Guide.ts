@@ -4,8 +4,10 @@ import type { Fix } from '../../ports/location';
 import { replaceGuidanceRoute, selectGuidanceRoute } from '../../storage/guidanceRoute';
 import { deleteSession, selectSession, upsertSession } from '../../storage/sessions';
 import type { CoreContext } from '../context';
+import { isOutdatedFix } from '../location/fixQuality';
+import { isInFuture } from '../location/FixTimeline';
 import { STALE_FIX_AGE_MS } from '../location/PositionTracker';
-import type { GuidanceSession } from './guidanceSession';
+import { type GuidanceSession, restartFixHistory } from './guidanceSession';
 import type { GuidanceStatus } from './guidanceStatus';
 import { INITIAL_OFF_ROUTE_STATE } from './offRouteRule';
 import { RouteGuidance } from './RouteGuidance';
@@ -13,9 +15,6 @@ import { type GuidanceTarget, TargetGuidance } from './TargetGuidance';
 
 export type Guidance = RouteGuidance | TargetGuidance;
 export type GuidanceSignal = 'offRoute' | 'backOnRoute' | 'arrival';
-
-/** A fix delivered later than this no longer says where the hiker is. */
-const MAX_ALERT_FIX_AGE_MS = 120_000;
 
 /** Keeps the current guidance in SQLite. HikeService serializes all calls that change it. */
 export class Guide {
@@ -97,14 +96,9 @@ export class Guide {
         const session = this.current?.session;
         if (!session || session.isPaused === isPaused) return;
         session.isPaused = isPaused;
-        session.activatedAtMs = this.context.clock.getTimeMs();
-        session.lastFixAtMs = null;
-        session.jumpFilter = null;
-        if (session.mode !== 'direct') {
-            // The hiker may resume in a valley far from the trail, where nothing should sound.
-            session.offRoute = INITIAL_OFF_ROUTE_STATE;
-            session.rest = null;
-        }
+        restartFixHistory(session, this.context.clock.getTimeMs());
+        // The hiker may resume in a valley far from the trail, where nothing should sound.
+        if (session.mode !== 'direct') session.offRoute = INITIAL_OFF_ROUTE_STATE;
         await this.flushSession();
     }
 
@@ -113,6 +107,9 @@ export class Guide {
         const guidance = this.current;
         if (!guidance || guidance.session.isPaused) return null;
         const { session } = guidance;
+        const nowMs = this.context.clock.getTimeMs();
+        if (isInFuture(session.lastFixAtMs ?? session.activatedAtMs, nowMs))
+            restartFixHistory(session, nowMs);
         const previousFixAtMs = session.lastFixAtMs;
         for (const fix of fixes) {
             if (session.hasArrived) break;
@@ -122,15 +119,14 @@ export class Guide {
             guidance.applyFix(fix, this.context.settings.current.offRouteThresholdM);
         }
         if (session.lastFixAtMs === previousFixAtMs) return null;
-        const signal = this.takeSignal(guidance);
+        const signal = this.takeSignal(guidance, nowMs);
         await this.flushSession();
         return signal;
     }
 
-    private takeSignal(guidance: Guidance): GuidanceSignal | null {
+    private takeSignal(guidance: Guidance, nowMs: number): GuidanceSignal | null {
         if (guidance.session.hasArrived) return 'arrival';
-        const nowMs = this.context.clock.getTimeMs();
-        const isOutdated = nowMs - Number(guidance.session.lastFixAtMs) > MAX_ALERT_FIX_AGE_MS;
+        const isOutdated = isOutdatedFix(Number(guidance.session.lastFixAtMs), nowMs);
         return guidance instanceof RouteGuidance && !isOutdated
             ? guidance.takeDueSignal(nowMs)
             : null;

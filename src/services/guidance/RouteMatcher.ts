@@ -2,6 +2,7 @@ import { clamp } from '../../geo/numbers';
 import type { Route } from '../../geo/Route';
 import type { RouteProjection } from '../../geo/RouteIndex';
 import { getDistanceM, type LatLon, toLatLon } from '../../geo/sphere';
+import type { Fix } from '../../ports/location';
 import { advanceHypotheses, type Hypothesis } from './hypotheses';
 
 /** Distances are measured in the direction of travel. Stored as JSON. */
@@ -10,7 +11,7 @@ export interface ProgressState {
     hypotheses: Hypothesis[];
     /** The position to which `hypotheses` refer. */
     matchedPosition: LatLon | null;
-    /** On a closed route: the hiker has been on the trail far enough from its start to arrive. */
+    /** The hiker has walked on the trail far enough from its end to be able to arrive there. */
     hasDeparted: boolean;
     /** Recent net distance walked against the direction of travel. */
     backwardM: number;
@@ -23,7 +24,9 @@ const ARRIVAL_RADIUS_M = 30;
 const ARRIVAL_SAMPLE_STEP_M = 5;
 const ARRIVAL_PROGRESS_TOLERANCE_M = 20;
 const MAX_CLOSED_GAP_M = 100;
-const DEPARTURE_DISTANCE_M = 200;
+const DEPARTURE_DISTANCE_M = { closed: 200, open: 2 * ARRIVAL_RADIUS_M };
+/** Anything faster is the drive to the trailhead, which can share a road with the route. */
+const MAX_DEPARTURE_SPEED_MPS = 5;
 const WRONG_WAY_DISTANCE_M = 120;
 const MAX_BACKWARD_M = 150;
 const REACH_SAMPLE_COUNT = 200;
@@ -46,8 +49,8 @@ export function isWrongWay(state: ProgressState): boolean {
 export class RouteMatcher {
     private readonly start: LatLon;
     private readonly end: LatLon;
-    /** Null when the route does not end where it starts. */
-    private readonly departureDistanceM: number | null;
+    private readonly isClosed: boolean;
+    private readonly departureDistanceM: number;
 
     constructor(
         private readonly route: Route,
@@ -56,22 +59,24 @@ export class RouteMatcher {
         this.start = this.getPositionAt(0);
         this.end = this.getPositionAt(route.lengthM);
         const halfReachM = this.measureReachM() / 2;
-        const isClosed =
+        this.isClosed =
             getDistanceM(this.start, this.end) <= Math.min(MAX_CLOSED_GAP_M, halfReachM);
-        this.departureDistanceM = isClosed ? Math.min(DEPARTURE_DISTANCE_M, halfReachM) : null;
+        this.departureDistanceM = Math.min(
+            DEPARTURE_DISTANCE_M[this.isClosed ? 'closed' : 'open'],
+            halfReachM,
+        );
     }
 
     /** `passes` are the projections of `position` onto the route, nearest first. */
     advanceProgress(
         state: ProgressState,
-        position: LatLon,
+        position: Fix,
         passes: RouteProjection[],
         isOnTrail: boolean,
     ): ProgressState {
         const movedM = state.matchedPosition && getDistanceM(state.matchedPosition, position);
         if (movedM !== null && movedM < MIN_STEP_M) return state;
 
-        const distanceFromStartM = getDistanceM(this.start, position);
         const previous = (this.isSettingOut(state, position) ? createProgress(0) : state)
             .hypotheses;
         const candidates = passes.map(({ alongM, distanceM }) => ({
@@ -89,23 +94,24 @@ export class RouteMatcher {
             progressM,
             hypotheses,
             matchedPosition: toLatLon(position),
-            hasDeparted: state.hasDeparted || distanceFromStartM >= (this.departureDistanceM ?? 0),
+            hasDeparted: state.hasDeparted || this.isDeparture(position),
             backwardM: isContinuous ? clamp(state.backwardM - advanceM, 0, MAX_BACKWARD_M) : 0,
         };
     }
 
     /** Converts `state` from the opposite direction of travel to this one. */
     mirrorProgress(state: ProgressState): ProgressState {
-        const { matchedPosition, hasDeparted } = state;
+        const { matchedPosition } = state;
         const isAtStart = !matchedPosition || this.isSettingOut(state, matchedPosition);
         const progressM = isAtStart ? 0 : this.route.lengthM - state.progressM;
+        // Reversing at the trailhead must not finish the guidance, so that it can be reversed again.
+        const hasDeparted = state.hasDeparted && state.progressM > ARRIVAL_RADIUS_M;
         return { ...createProgress(progressM), matchedPosition, hasDeparted };
     }
 
     /** True when the end, and all of the route that is still ahead, is within the arrival radius. */
     hasArrived(state: ProgressState, position: LatLon): boolean {
-        if (!this.canArrive(state) || getDistanceM(this.end, position) > ARRIVAL_RADIUS_M)
-            return false;
+        if (!state.hasDeparted || getDistanceM(this.end, position) > ARRIVAL_RADIUS_M) return false;
         const firstM = state.progressM + ARRIVAL_PROGRESS_TOLERANCE_M;
         for (let aheadM = this.route.lengthM; aheadM > firstM; aheadM -= ARRIVAL_SAMPLE_STEP_M) {
             if (getDistanceM(this.getPositionAt(aheadM), position) > ARRIVAL_RADIUS_M) return false;
@@ -114,11 +120,14 @@ export class RouteMatcher {
     }
 
     private isSettingOut(state: ProgressState, position: LatLon): boolean {
-        return !this.canArrive(state) && getDistanceM(this.start, position) <= ARRIVAL_RADIUS_M;
+        return !state.hasDeparted && getDistanceM(this.start, position) <= ARRIVAL_RADIUS_M;
     }
 
-    private canArrive(state: ProgressState): boolean {
-        return this.departureDistanceM === null || state.hasDeparted;
+    private isDeparture(fix: Fix): boolean {
+        const distanceM = getDistanceM(this.isClosed ? this.start : this.end, fix);
+        return (
+            distanceM >= this.departureDistanceM && (fix.speedMps ?? 0) <= MAX_DEPARTURE_SPEED_MPS
+        );
     }
 
     /** The greatest distance of the route from its start, sampled at a fixed cost. */

@@ -1,6 +1,6 @@
 import { getBearingDeg, getDistanceM, type LatLon, toLatLon } from '../../geo/sphere';
 import type { Fix } from '../../ports/location';
-import { isUsableFix } from '../location/fixQuality';
+
 import { admitFix, createCommonSession, type TargetSession } from './guidanceSession';
 import type { TargetGuidanceStatus } from './guidanceStatus';
 
@@ -29,9 +29,7 @@ export class TargetGuidance {
         const { session } = this;
         session.position = toLatLon(fix);
         session.hasArrived =
-            admitFix(session, fix) &&
-            isUsableFix(fix) &&
-            getDistanceM(fix, session.target) <= ARRIVAL_RADIUS_M;
+            admitFix(session, fix) && getDistanceM(fix, session.target) <= ARRIVAL_RADIUS_M;
     }
 
     getStatus(): TargetGuidanceStatus {

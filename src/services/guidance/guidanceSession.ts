@@ -55,6 +55,14 @@ export function createCommonSession(
     };
 }
 
+/** Forgets the state that compares a fix with earlier ones. Progress is kept. */
+export function restartFixHistory(session: GuidanceSession, nowMs: number): void {
+    session.activatedAtMs = nowMs;
+    session.lastFixAtMs = null;
+    session.jumpFilter = null;
+    if (session.mode !== 'direct') session.rest = null;
+}
+
 /** Advances the jump filter of `session` and returns whether `fix` may move progress. */
 export function admitFix(session: CommonSession, fix: Fix): boolean {
     if (fix.accuracyM > MAX_PROGRESS_ACCURACY_M) return false;

@@ -5,7 +5,8 @@ import { runIsolated } from '../events';
 import { isGuidanceActive } from '../guidance/guidanceStatus';
 import { type Guidance, Guide } from '../guidance/Guide';
 import type { GuidanceTarget } from '../guidance/TargetGuidance';
-import { isUsableFix, orderFixes } from '../location/fixQuality';
+import { isOutdatedFix, isUsableFix } from '../location/fixQuality';
+import { FixTimeline } from '../location/FixTimeline';
 import { LocationController } from '../location/LocationController';
 import { PositionTracker } from '../location/PositionTracker';
 import { PermissionService } from '../permissions/PermissionService';
@@ -22,6 +23,7 @@ export class HikeService {
     readonly locationController: LocationController;
     readonly notifier: HikeNotifier;
     private readonly queue = new PQueue({ concurrency: 1 });
+    private readonly timeline = new FixTimeline();
     private pendingFixes: Fix[] = [];
 
     constructor(private readonly context: CoreContext) {
@@ -94,8 +96,12 @@ export class HikeService {
         return this.runCommand(() => this.recorder.acknowledgeGap());
     }
 
+    /** New guidance resumes a paused recording, so that the next day's walk is not lost. */
     replaceGuidance(guidance: Guidance | null): Promise<void> {
-        return this.runCommand(() => this.guide.replaceGuidance(guidance));
+        return this.runCommand(async () => {
+            await this.guide.replaceGuidance(guidance);
+            if (guidance) await this.recorder.setPaused(false);
+        });
     }
 
     undoGuidanceReplacement(): Promise<void> {
@@ -127,7 +133,8 @@ export class HikeService {
     /** Returns the notifications and system calls that it has started. */
     private async processPendingFixes(): Promise<Promise<void>[]> {
         const { clock, events } = this.context;
-        const fixes = orderFixes(this.pendingFixes.splice(0), clock.getTimeMs());
+        const nowMs = clock.getTimeMs();
+        const fixes = this.timeline.alignFixes(this.pendingFixes.splice(0), nowMs);
         if (fixes.length === 0) return [];
         const wasActive = this.isHikeActive();
         const hadWriteFailed = this.recorder.status?.hasWriteFailed;
@@ -143,7 +150,7 @@ export class HikeService {
         if (recording?.hasWriteFailed && !hadWriteFailed)
             sideEffects.push(this.notifier.raiseWriteFailure());
         if (this.isHikeActive()) {
-            if (fixes.some(isUsableFix))
+            if (fixes.some((fix) => isUsableFix(fix) && !isOutdatedFix(fix.timeMs, nowMs)))
                 sideEffects.push(this.notifier.postponeStallWarning(this.hasHikeStarted()));
         } else {
             // Ends the task after an arrival, and a leftover task in a fresh runtime.

@@ -1,6 +1,7 @@
 import { getBearingDeg, getDistanceM, type LatLon } from '../../geo/sphere';
 import type { Fix } from '../../ports/location';
 import type { CoreContext } from '../context';
+import { isInFuture } from './FixTimeline';
 import { getSeaLevelElevationM } from './seaLevel';
 
 export interface LivePosition extends LatLon {
@@ -26,7 +27,10 @@ export class PositionTracker {
     constructor(private readonly context: CoreContext) {}
 
     async updatePosition(fix: Fix): Promise<void> {
-        if (this.current && fix.timeMs <= this.current.timeMs) return;
+        if (this.current && fix.timeMs <= this.current.timeMs) {
+            if (!isInFuture(this.current.timeMs, this.context.clock.getTimeMs())) return;
+            this.windowStart = null;
+        }
         this.deriveMotion(fix);
         const { lat, lon, timeMs, accuracyM } = fix;
         this.current = {

@@ -11,7 +11,7 @@ import type { CoreContext } from '../context';
 import { getSeaLevelElevationM } from '../location/seaLevel';
 import { LongTask } from '../LongTask';
 import { analyzeTrack, storeTrackAnalysis } from '../tracks/analyzeTrack';
-import { applyFix } from './applyFix';
+import { adaptToEarlierClock, applyFix, recordGap } from './applyFix';
 import {
     createRecordingSession,
     type RecordingSession,
@@ -61,6 +61,7 @@ export class Recorder {
         if (isPaused) {
             session.completedMs += Math.max(0, nowMs - session.resumedAtMs);
             session.pausedAtMs = nowMs;
+            recordGap(session, nowMs);
         } else {
             session.resumedAtMs = nowMs;
         }
@@ -77,6 +78,7 @@ export class Recorder {
     async addFixes(fixes: Fix[]): Promise<void> {
         const { session } = this;
         if (!session) return;
+        adaptToEarlierClock(session, this.context.clock.getTimeMs());
         const previousFixAtMs = session.lastFixAtMs;
         const firstSeq = session.statistics.pointCount;
         const elevationsM = await Promise.all(fixes.map(getSeaLevelElevationM));
@@ -124,9 +126,10 @@ export class Recorder {
     async saveRecording(name: string): Promise<string | null> {
         const { session } = this;
         if (!session?.statistics.pointCount) return null;
-        const { database, localizer, events } = this.context;
+        const { database, deviceState, localizer, events } = this.context;
         const { trackId, startedAtMs } = session;
         const analysis = await analyzeTrack(await this.getPoints(), LongTask.create());
+        await deviceState.updateState({ lastRecordedTrackId: trackId });
         await database.runTransaction(async (sql) => {
             await this.insertUnsavedPoints(sql, session);
             await storeTrackAnalysis(sql, trackId, analysis);

@@ -2,6 +2,7 @@ import { getDistanceM } from '../../geo/sphere';
 import { accumulatePoint, type TrackPoint } from '../../geo/trackStatistics';
 import type { Fix } from '../../ports/location';
 import { isUsableFix } from '../location/fixQuality';
+import { isInFuture } from '../location/FixTimeline';
 import { filterJump } from '../location/jumpFilter';
 import { detectRest } from '../location/restDetector';
 import { filterElevation } from './elevationFilter';
@@ -21,6 +22,9 @@ export function applyFix(
     if (!isInRecordingInterval(session, fix.timeMs)) return null;
     if (session.lastFixAtMs !== null && fix.timeMs <= session.lastFixAtMs) return null;
     if (startsNewSegment(session, fix.timeMs)) breakSegment(session);
+    // The first fix after a silence names the gap even if it is too inaccurate to store.
+    if (fix.timeMs - (session.lastFixAtMs ?? session.resumedAtMs) >= MIN_REPORTED_GAP_MS)
+        recordGap(session, fix.timeMs);
     session.lastFixAtMs = fix.timeMs;
     if (!isUsableFix(fix)) return null;
 
@@ -35,6 +39,24 @@ export function applyFix(
     session.isSegmentBreakPending = false;
     accumulatePoint(session.statistics, point);
     return point;
+}
+
+/** After the clock was set back, every new fix would otherwise look older than the last one. */
+export function adaptToEarlierClock(session: RecordingSession, nowMs: number): void {
+    const latestMs = Math.max(
+        session.lastFixAtMs ?? 0,
+        session.pausedAtMs ?? 0,
+        session.resumedAtMs,
+    );
+    if (session.state !== 'recording' || !isInFuture(latestMs, nowMs)) return;
+    const wasResumedAfterChange = session.resumedAtMs < (session.pausedAtMs ?? 0);
+    if (!wasResumedAfterChange) session.completedMs += latestMs - session.resumedAtMs;
+    session.startedAtMs = Math.min(session.startedAtMs, nowMs);
+    session.resumedAtMs = nowMs;
+    session.pausedAtMs = null;
+    session.lastFixAtMs = null;
+    session.lastUsableFixAtMs = null;
+    breakSegment(session);
 }
 
 /** Judged by timestamp, so a fix taken before a pause still counts when it is delivered late. */
@@ -57,7 +79,8 @@ function breakSegment(session: RecordingSession): void {
     session.elevationFilter = null;
 }
 
-function recordGap(session: RecordingSession, timeMs: number): void {
+/** Adds the time without a usable fix that ends at `timeMs`, if it is long enough to report. */
+export function recordGap(session: RecordingSession, timeMs: number): void {
     const gapStartMs = Math.max(session.lastUsableFixAtMs ?? 0, session.resumedAtMs);
     session.lastUsableFixAtMs = timeMs;
     if (timeMs - gapStartMs < MIN_REPORTED_GAP_MS) return;
