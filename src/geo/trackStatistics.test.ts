@@ -39,3 +39,10 @@ test('a timestamp that runs backwards does not change the duration', () => {
         summarizePoints([10_000, 20_000, 0, 30_000].map((timeMs) => ({ timeMs }))).durationS,
     ).toBe(20);
 });
+
+test('a placeholder date does not count towards the duration', () => {
+    const startMs = Date.UTC(2026, 6, 1);
+    expect(
+        summarizePoints([0, startMs, startMs + 20_000].map((timeMs) => ({ timeMs }))).durationS,
+    ).toBe(20);
+});

@@ -22,6 +22,7 @@ export interface TrackStatistics {
 
 const CLIMB_THRESHOLD_M = 3;
 const MIN_MOVING_SPEED_MPS = 0.15;
+const MAX_TIME_STEP_S = 7 * 86_400;
 
 export function createStatistics(): TrackStatistics {
     return {
@@ -66,8 +67,10 @@ function accumulateElevation(statistics: TrackStatistics, eleM: number): void {
 
 function accumulateTime(statistics: TrackStatistics, timeMs: number, stepM: number): void {
     const elapsedS = (timeMs - (statistics.lastTimeMs ?? timeMs)) / 1000;
-    // Imported files contain timestamps that run backwards.
-    if (elapsedS < 0) return;
+    // Imported files contain placeholder dates, such as 1970, and times that run backwards.
+    const isDateJump = Math.abs(elapsedS) > MAX_TIME_STEP_S;
+    if (isDateJump) statistics.lastTimeMs = timeMs;
+    if (isDateJump || elapsedS < 0) return;
     statistics.lastTimeMs = timeMs;
     statistics.durationS += elapsedS;
     if (stepM >= MIN_MOVING_SPEED_MPS * elapsedS) statistics.movingS += elapsedS;

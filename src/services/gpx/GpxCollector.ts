@@ -10,6 +10,8 @@ export interface GpxFeature {
     points: TrackPoint[];
 }
 
+const TEXT_ELEMENTS = new Set(['name', 'desc', 'cmt', 'sym', 'extensions']);
+
 /** Collects the features of a GPX 1.0 or 1.1 document from parser events. */
 export class GpxCollector implements XmlHandler {
     readonly features: Record<'wpt' | 'trk' | 'rte', GpxFeature[]> = { wpt: [], trk: [], rte: [] };
@@ -48,17 +50,19 @@ export class GpxCollector implements XmlHandler {
         const name = path[depth - 1];
         const { point, feature } = this;
         if (point && depth === this.pointDepth + 1 && (name === 'ele' || name === 'time')) {
-            if (name === 'ele') point.eleM = parseElevation(text, this.usesDecimalCommas);
-            else point.timeMs = parseTime(text);
+            if (name === 'ele') point.eleM ??= parseElevation(text, this.usesDecimalCommas);
+            else point.timeMs ??= parseTime(text);
         } else if (!feature) {
             const isDocumentField = depth === 2 || (depth === 3 && path[1] === 'metadata');
             if (name === 'name' && isDocumentField) this.documentName += text;
             if (name === 'color' && depth === 3) this.documentColour = text;
-        } else if (depth === 3) {
-            // CDATA sections split the text of one element into several events.
-            feature.fields.set(name, (feature.fields.get(name) ?? '') + text);
-        } else if (path[2] === 'extensions') {
-            feature.fields.set(`extensions/${name}`, text);
+        } else if (TEXT_ELEMENTS.has(path[2])) {
+            const key = path[2] === 'extensions' ? `extensions/${name}` : path[2];
+            const previousText = feature.fields.get(key) ?? '';
+            // Several namespaces may state the same extension, such as a colour.
+            if (path[2] === 'extensions' && previousText.trim() !== '') return;
+            // CDATA sections and inline elements split the text into several events.
+            feature.fields.set(key, previousText + text);
         }
     }
 

@@ -2,12 +2,14 @@ import { isValidPosition, type LatLon } from '../../geo/sphere';
 import { GpxError } from './GpxError';
 
 const MAX_QUOTED_LENGTH = 40;
+/** Receivers and height models write values such as -32768 and 1e25 for "unknown". */
+const ELEVATION_RANGE_M = { min: -1000, max: 30_000 };
 const MISSING_VALUE = /^(nan|null|none|undefined|n\/a|-|)$/i;
 const ISO_TIME =
     /^(\d{4})[-/](\d\d?)[-/](\d\d?)(?:[T ]+(\d\d?):(\d\d?)(?::(\d\d?(?:[.,]\d+)?))?)?\s*(?:Z|UTC|([+-])(\d\d):?(\d\d)?)?$/i;
 
 function parseDecimal(text: string | undefined): number {
-    if (!text) return NaN;
+    if (!text?.trim()) return NaN;
     const value = Number(text);
     // Some exporters format numbers in the locale of the device.
     return Number.isNaN(value) ? Number(text.replace(',', '.').replace('−', '-')) : value;
@@ -27,6 +29,7 @@ export function parseElevation(text: string, usesDecimalCommas: boolean): number
     // Beside coordinates with decimal points, the comma of "1,234" could separate thousands.
     const isAmbiguous = !usesDecimalCommas && trimmed[trimmed.length - 4] === ',';
     const eleM = parseDecimal(trimmed);
+    if (eleM < ELEVATION_RANGE_M.min || eleM > ELEVATION_RANGE_M.max) return null;
     if (Number.isFinite(eleM) && !isAmbiguous) return eleM;
     if (MISSING_VALUE.test(trimmed)) return null;
     throw new GpxError({ reason: 'invalidElevation', value: trimmed.slice(0, MAX_QUOTED_LENGTH) });

@@ -126,3 +126,24 @@ test.each([
 ])('%s is refused with its cause', async (_description, content, failure) => {
     await expect(readFile(content)).rejects.toMatchObject({ failure });
 });
+
+test.each(['Water <b>not</b> safe', '\n Water <![CDATA[not]]> safe\n'])(
+    'the note %j keeps every word',
+    async (description) => {
+        const { waypoints } = await readFile(
+            wrapInGpx(`<wpt lat="1" lon="2"><desc>${description}</desc></wpt>`),
+        );
+        expect(waypoints[0].note).toBe('Water not safe');
+    },
+);
+
+test.each([
+    ['-32768', null],
+    ['1e25', null],
+    ['\n <![CDATA[-430]]>\n', -430],
+])('the height %j is %p', async (text, expectedM) => {
+    const { tracks } = await readFile(
+        wrapInTrack(`<trkpt lat="1" lon="2"><ele>${text}</ele></trkpt>`),
+    );
+    expect(tracks[0].points[0].eleM).toBe(expectedM);
+});

@@ -26,7 +26,7 @@ async function collectEvents(xml, chunkLength) {
 
 test('the events do not depend on where the chunks end', async () => {
     const expectedEvents = await collectEvents(XML, XML.length);
-    expect(expectedEvents).toHaveLength(42);
+    expect(expectedEvents).toHaveLength(56);
     for (let chunkLength = 1; chunkLength < 200; chunkLength++) {
         expect(await collectEvents(XML, chunkLength)).toEqual(expectedEvents);
     }

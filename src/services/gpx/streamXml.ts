@@ -70,6 +70,8 @@ function createChunkParser(handler: XmlHandler) {
         preserveOrder: true,
         jPath: false,
         parseTagValue: false,
+        // Trimming would join the words on both sides of a CDATA section or an inline element.
+        trimValues: false,
         attributeValueProcessor: ignoreCall,
         // Only predefined and numeric entities are decoded; a document cannot define its own.
         entityDecoder: {

@@ -18,12 +18,15 @@ const TOKEN = /[-+]?(?:\d+(?:\.\d+)?|\.\d+)[°'"]?|[a-zü\u0620-\u0652]+|\S/g;
 
 /** Parses a latitude and a longitude in decimal degrees or degrees, minutes and seconds. */
 export function parseCoordinates(input: string, language: Language): LatLon | CoordinateProblem {
-    const text = normalizeInput(input);
+    const text = replaceLetterMarks(normalizeInput(input));
     // "45,14" and "45,5,14" do not say which comma is a decimal separator.
     if (/^-?\d+,\d+(,\d+)?$/.test(text)) return 'ambiguous';
+    // In "46.5 - 8.2" and "46.5-8.2" the dash may be a separator or a sign.
+    if (/[\d°'"](-|\s+-\s)/.test(text)) return 'ambiguous';
     const decimalText = text.includes('.') ? text : text.replace(/(\d+),(\d+)/g, '$1.$2');
     const labelPattern = /\b(latitude|longitude|long|lat|lon|lng)\b\.?/g;
-    const tokens = (decimalText.replace(labelPattern, ' ').match(TOKEN) ?? []).map((token) =>
+    const unlabelledText = decimalText.replace(labelPattern, ' ').replace(/-\s+/g, '-');
+    const tokens = (unlabelledText.match(TOKEN) ?? []).map((token) =>
         token === 'o'
             ? (LETTER_O_HEMISPHERES[language] ?? token)
             : (HEMISPHERE_WORDS.find(([pattern]) => pattern.test(token))?.[1] ?? token),
@@ -36,6 +39,8 @@ export function parseCoordinates(input: string, language: Language): LatLon | Co
     const splitIndex = findSplitIndex(tokens);
     if (splitIndex === null) return 'ambiguous';
     const groups = [tokens.slice(0, splitIndex), tokens.slice(splitIndex)];
+    const [firstCount, secondCount] = groups.map((group) => group.filter(isNumber).length);
+    if (firstCount !== secondCount && !text.includes('°')) return 'ambiguous';
     const isLongitudeFirst =
         /^l(on|ng)/.test(text) || hasAny(groups[0], 'EW') || hasAny(groups[1], 'NS');
     const [latTokens, lonTokens] = isLongitudeFirst ? groups.reverse() : groups;
@@ -62,11 +67,19 @@ function normalizeInput(input: string): string {
         .replace(/[−–—]/g, '-')
         .replace(/٫/g, '.')
         .replace(/[،؛;/]/g, ', ')
-        .replace(/(\d)\s*d\s*([\d.]+)\s*m(?:\s*([\d.]+)\s*s)?/g, "$1°$2'$3")
+
         .replace(/(\d)\s+([°'"])/g, '$1$2')
-        .replace(/-\s+/g, '-')
+        .replace(/([°'"])(\.\d+)/g, '$2$1')
         .replace(/[\s.,]+$/, '')
         .trim();
+}
+
+/** In "33d51m30s" the "s" means seconds if both angles have it, and otherwise south. */
+function replaceLetterMarks(text: string): string {
+    const markedText = text.replace(/(\d)\s*d\s*([\d.]+)\s*m/g, "$1°$2'");
+    const secondsPattern = /('\s*[\d.]+)\s*s/g;
+    const hasSecondsLetters = markedText !== text && markedText.match(secondsPattern)?.length === 2;
+    return hasSecondsLetters ? markedText.replace(secondsPattern, '$1"') : markedText;
 }
 
 function isNumber(token: string): boolean {
@@ -110,6 +123,7 @@ function parseAngle(tokens: string[]): number | CoordinateProblem {
 
     const hasMinus = parts[0].startsWith('-');
     if (tokens.filter(isHemisphere).length + Number(hasMinus) > 1) return 'ambiguous';
+    if (/\d.*[NSEW].*\d/.test(tokens.join(''))) return 'ambiguous';
     const [degrees, minutes = 0, seconds = 0] = parts.map((part) => Math.abs(parseFloat(part)));
     if (minutes >= 60 || seconds >= 60) return 'minutesRange';
     return (hasMinus || hasAny(tokens, 'SW') ? -1 : 1) * (degrees + minutes / 60 + seconds / 3600);
