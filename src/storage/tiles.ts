@@ -57,6 +57,10 @@ export function updateTileUse(
     ]);
 }
 
+export function deleteAbsentTiles(sql: SqlExecutor): Promise<void> {
+    return sql.run('DELETE FROM tiles WHERE bytes = 0');
+}
+
 /** Returns the keys that were deleted: those of `tileKeys` that no region pins. */
 export async function deleteUnpinnedTiles(sql: SqlExecutor, tileKeys: string[]): Promise<string[]> {
     // The unary plus keeps the planner on the primary key instead of scanning tilesByUse.

@@ -199,3 +199,15 @@ describe('errors', () => {
         expect((await waitForRegion()).state).toBe('complete');
     });
 });
+
+test('a region without a single image fails, and Retry requests its tiles again', async () => {
+    server.respond = (response) => response.writeHead(404).end();
+    const { id, state } = await downloadRegion();
+    expect(state).toBe('failed');
+    server.respond = (response) => sendTile(response);
+    await user.services.regions.resumeRegion(id);
+    expect(await waitForRegion()).toMatchObject({
+        state: 'complete',
+        bytes: REGION_TILE_COUNT * 1000,
+    });
+});

@@ -127,3 +127,11 @@ test.each([
         expect(server.requests[0].url).toMatch(expectedUrl);
     },
 );
+
+test('the cache stops growing when the disk is nearly full', async () => {
+    await browseMap(user.services, ORIGIN);
+    const tileCount = tileFiles.size;
+    user.installation.freeBytes = 10 * BYTES_PER_MB;
+    await browseMap(user.services, ELSEWHERE);
+    expect(tileFiles.size).toBe(tileCount);
+});

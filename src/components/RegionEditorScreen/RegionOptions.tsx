@@ -11,6 +11,7 @@ import { estimateRegionBytes, getRegionRefusal } from '../../services/regions/re
 import {
     DOWNLOADABLE_STYLES,
     getMaxTileZoom,
+    hasOverviewOnlyCorner,
     OVERVIEW_ZOOM,
 } from '../../services/tiles/tileProviders';
 import { AppText } from '../AppText/AppText';
@@ -39,6 +40,7 @@ export function RegionOptions({ bbox, mapStyle, onChangeStyle, onContinue }: Pro
     const [requestedZoom, setRequestedZoom] = useState({ min: 8, max: ZOOM_RANGE.max });
 
     const availableZoom = getMaxTileZoom(mapStyle, bbox);
+    const lacksDetail = requestedZoom.max > OVERVIEW_ZOOM && hasOverviewOnlyCorner(mapStyle, bbox);
     const maxZoom = Math.min(requestedZoom.max, availableZoom);
     const definition = {
         bbox,
@@ -96,14 +98,11 @@ export function RegionOptions({ bbox, mapStyle, onChangeStyle, onContinue }: Pro
                     })}
                 </AppText>
             ) : (
-                availableZoom < requestedZoom.max && (
+                (lacksDetail || availableZoom < requestedZoom.max) && (
                     <AppText variant="caption" color="secondaryText">
-                        {t(
-                            availableZoom === OVERVIEW_ZOOM
-                                ? 'regions.overviewOnly'
-                                : 'regions.enlarged',
-                            { zoom: availableZoom },
-                        )}
+                        {lacksDetail
+                            ? t('regions.overviewOnly', { zoom: OVERVIEW_ZOOM })
+                            : t('regions.enlarged', { zoom: availableZoom })}
                     </AppText>
                 )
             )}

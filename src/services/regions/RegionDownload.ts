@@ -2,8 +2,7 @@ import { listTiles, type Tile } from '../../geo/tileGrid';
 import type { OfflineRegion, RegionFailure } from '../../model/region';
 import type { FeatureContext } from '../context';
 import { TILE_PRIORITY, type TileDownloader } from '../tiles/TileDownloader';
-import { getTileKey, type TileStore } from '../tiles/TileStore';
-import { RESERVED_BYTES } from './regionDefinitions';
+import { getTileKey, RESERVED_BYTES, type TileStore } from '../tiles/TileStore';
 
 export type DownloadResult = 'complete' | 'interrupted' | 'offline' | RegionFailure;
 
@@ -51,7 +50,12 @@ export class RegionDownload {
         await Promise.all(
             Array.from({ length: CONNECTION_COUNT }, () => this.runConnection(missingTiles)),
         );
-        if (this.storedCount === this.region.tileCount) return 'complete';
+        if (this.storedCount === this.region.tileCount) {
+            if (this.storedBytes > 0) return 'complete';
+            // A provider that has no tile at all is failing, and Retry must ask it again.
+            await this.dependencies.store.forgetAbsentTiles();
+            return 'server';
+        }
         if (!this.dependencies.isActive()) return 'interrupted';
         return this.abortResult ?? this.lastFailure;
     }

@@ -5,15 +5,13 @@ import {
     type OfflineRegion,
     type RegionDefinition,
 } from '../../model/region';
-import { BYTES_PER_MB } from '../../model/settings';
+
 import type { SqlExecutor } from '../../ports/sqlite';
 import { deleteAllRegions, insertRegion, selectRegions } from '../../storage/regions';
 import { TILE_PROVIDERS } from '../tiles/tileProviders';
+import { RESERVED_BYTES } from '../tiles/TileStore';
 
 export type RegionRefusal = 'tooManyTiles' | 'notEnoughSpace';
-
-/** Left free by downloads, so that a map can never be the reason a recording fails. */
-export const RESERVED_BYTES = 50 * BYTES_PER_MB;
 
 export function estimateRegionBytes(definition: Omit<RegionDefinition, 'name'>): number {
     return countTiles(definition) * TILE_PROVIDERS[definition.style].averageTileBytes;

@@ -8,6 +8,7 @@ import {
     selectPinningRegionIds,
 } from '../../storage/regionTiles';
 import {
+    deleteAbsentTiles,
     deleteUnpinnedTiles,
     selectLeastRecentlyUsedTiles,
     selectTiles,
@@ -19,6 +20,8 @@ import {
 import type { FeatureContext } from '../context';
 import { LongTask } from '../LongTask';
 
+/** Left free by tiles, so that a map can never be the reason a recording fails. */
+export const RESERVED_BYTES = 50 * BYTES_PER_MB;
 const BATCH_SIZE = 250;
 /** Trimming below the limit keeps each further tile from starting another trim. */
 const TRIM_TARGET_FRACTION = 0.95;
@@ -52,13 +55,21 @@ export class TileStore {
     async storeTile(record: TileRecord, image: Uint8Array | null): Promise<void> {
         const { tileFiles, clock, events } = this.context;
         await this.fileQueue.add(async () => {
-            if (image) await tileFiles.writeTile(record.tileKey, image);
+            if (image) {
+                if ((await tileFiles.getFreeBytes()) < RESERVED_BYTES)
+                    await this.evictBytes(image.length, LongTask.create());
+                await tileFiles.writeTile(record.tileKey, image);
+            }
             await upsertTile(this.index, record, clock.getTimeMs());
         });
         if (!image) return;
         events.emit('tileStored', record.tileKey);
         this.maxCacheBytes += record.bytes;
         if (this.maxCacheBytes > this.getLimitBytes()) await this.trimCache();
+    }
+
+    forgetAbsentTiles(): Promise<void> {
+        return deleteAbsentTiles(this.index);
     }
 
     async getUsage(): Promise<{ cacheBytes: number; regionBytes: number }> {

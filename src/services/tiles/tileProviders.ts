@@ -132,6 +132,16 @@ export function getMaxTileZoom(style: MapStyle, bounds: Bounds): number {
     return hasDetail ? TILE_PROVIDERS[style].maxZoom : OVERVIEW_ZOOM;
 }
 
+/** True if `style` ends at the overview level at any corner of `bounds`. */
+export function hasOverviewOnlyCorner(
+    style: MapStyle,
+    [west, south, east, north]: Bounds,
+): boolean {
+    return [west, east].some((lon) =>
+        [south, north].some((lat) => getMaxTileZoom(style, [lon, lat, lon, lat]) === OVERVIEW_ZOOM),
+    );
+}
+
 /** Null where no provider has the tile. */
 export function getProviderId(style: MapStyle, tile: Tile): ProviderId | null {
     if (style !== 'topographic' || tile.z <= OVERVIEW_ZOOM) return style;
