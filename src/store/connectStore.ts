@@ -8,8 +8,23 @@ import { fallBackToDefaultStyle } from './thunks/settings';
 import { loadWaypoints } from './thunks/waypoints';
 import { resetHikeChoices, setFollowMe, showMap } from './uiSlice';
 
+/** The sheet of an incoming link or file would replace the editor and drop the typed text. */
+function waitUntilEditorIsClosed(store: AppStore): Promise<void> {
+    return new Promise((resolve) => {
+        const resolveIfClosed = () => {
+            const sheetType = store.getState().ui.sheet?.type;
+            if (sheetType === 'newWaypoint' || sheetType === 'editWaypoint') return;
+            unsubscribe();
+            resolve();
+        };
+        const unsubscribe = store.subscribe(resolveIfClosed);
+        resolveIfClosed();
+    });
+}
+
 /** Forwards the events of the services and the system to the store, for the life of the runtime. */
-export function connectStore({ dispatch, getState }: AppStore, services: Services): void {
+export function connectStore(store: AppStore, services: Services): void {
+    const { dispatch, getState } = store;
     const { events, device, network, push, links } = services;
     const updateState = (changes: Partial<ServiceState>) => dispatch(serviceStateChanged(changes));
     // Off screen nothing is rendered; the snapshot taken on return catches up.
@@ -57,6 +72,9 @@ export function connectStore({ dispatch, getState }: AppStore, services: Service
     network.subscribeToConnectivity((isOnline) => updateState({ isOnline }));
     void network.isOnline().then((isOnline) => updateState({ isOnline }));
     push.subscribeToTaps(() => dispatch(showMap()));
-    links.subscribeToIncoming((content) => dispatch(receiveContent(content)));
+    links.subscribeToIncoming(async (content) => {
+        await waitUntilEditorIsClosed(store);
+        await dispatch(receiveContent(content));
+    });
     void dispatch(loadWaypoints());
 }

@@ -13,7 +13,7 @@ import { Sheet } from '../Sheet/Sheet';
 
 interface Props {
     archive: BackupArchive;
-    /** There is nothing to replace yet, so no choice is offered. */
+    /** There is nothing to merge with or to lose, so no choice is offered. */
     isNewPhone: boolean;
     onClose(): void;
 }
@@ -58,7 +58,7 @@ export function RestoreSheet({ archive, isNewPhone, onClose }: Props) {
                 ]}
             />
             {isNewPhone ? (
-                <Button label={t('backup.restoreTitle')} onPress={() => startRestore('merge')} />
+                <Button label={t('backup.restoreTitle')} onPress={() => startRestore('replace')} />
             ) : (
                 <>
                     <Divider />

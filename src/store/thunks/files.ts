@@ -15,6 +15,8 @@ export const importFiles = createThunk(async ({ dispatch, services }, files: Inp
     const summary = await operations.runOperation('import', (task) =>
         importer.importFiles(files, task),
     );
+    if (summary.tracks + summary.waypoints > 0)
+        await dispatch(completeOnboarding({ withSample: false }));
     dispatch(openSheet({ type: 'importSummary', summary }));
     // A failure needs no message here: a waypoint's sheet repeats the lookup and reports it.
     waypoints.fillMissingElevations(summary.waypointIds).catch(() => undefined);
@@ -50,12 +52,12 @@ export const shareBackup = createThunk(async ({ services }) => {
 
 export const restoreBackup = createThunk(
     async ({ dispatch, services }, archive: BackupArchive, mode: RestoreMode) => {
-        const { operations, restorer, deviceState } = services;
+        const { operations, restorer } = services;
         const summary = await operations.runOperation('restore', (task) =>
             restorer.restoreArchive(archive, mode, task),
         );
-        if (!deviceState.current.isOnboarded)
-            await dispatch(completeOnboarding({ withSample: false }));
+
+        await dispatch(completeOnboarding({ withSample: false }));
         dispatch(openSheet({ type: 'restoreSummary', summary }));
     },
 );

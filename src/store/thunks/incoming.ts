@@ -7,10 +7,7 @@ import { completeOnboarding } from './settings';
 
 export const receiveContent = createThunk(
     async ({ dispatch, services }, content: IncomingContent) => {
-        const { localizer, deviceState } = services;
-        // Someone who arrives by a link or a file wants to see it, not the welcome screen.
-        if (!deviceState.current.isOnboarded)
-            await dispatch(completeOnboarding({ withSample: false }));
+        const { localizer } = services;
 
         if (content.type === 'files') {
             if (content.files.length > 0) await dispatch(importFiles(content.files));
@@ -23,6 +20,7 @@ export const receiveContent = createThunk(
             dispatch(showToast({ message: localizer.t('pin.badLink') }));
             return;
         }
+        await dispatch(completeOnboarding({ withSample: false }));
         dispatch(setPin(location));
         dispatch(showMap({ center: location, zoom: location.zoom ?? undefined }));
         dispatch(openSheet({ type: 'pin', location }));

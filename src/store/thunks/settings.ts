@@ -19,9 +19,10 @@ export const fallBackToDefaultStyle = createThunk(
     },
 );
 
-/** Opens the map on the newest track, if the sample or a restore has brought one. */
+/** Opens the map on the newest track, if the sample, a file or a restore has brought one. */
 export const completeOnboarding = createThunk(
     async ({ dispatch, services }, { withSample }: { withSample: boolean }) => {
+        if (services.deviceState.current.isOnboarded) return;
         if (withSample) await loadSampleHike(services, services.importer);
         await services.deviceState.updateState({ isOnboarded: true });
         const newestTrack = (await services.tracks.listTracks()).at(-1);
