@@ -36,6 +36,8 @@ export function AppText({
                 { color: colors[color] },
                 centered && styles.centered,
                 fill && styles.fill,
+                // On iOS a fixed line height never fits its rounded frame, and the text shrinks away.
+                textProps.adjustsFontSizeToFit && { lineHeight: undefined },
                 style,
             ]}
         />

@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ConfirmationContext, type ConfirmationRequest } from '../../providers/confirmation';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
@@ -13,11 +14,10 @@ interface PendingConfirmation extends ConfirmationRequest {
 export function ConfirmationHost({ children }: { children: ReactNode }) {
     const { t } = useTranslation();
     const [pending, setPending] = useState<PendingConfirmation | null>(null);
-    const requestConfirmation = useCallback(
-        (request: ConfirmationRequest) =>
-            new Promise<boolean>((resolve) => setPending({ ...request, resolve })),
-        [],
-    );
+    const requestConfirmation = useCallback((request: ConfirmationRequest) => {
+        Keyboard.dismiss();
+        return new Promise<boolean>((resolve) => setPending({ ...request, resolve }));
+    }, []);
     const submitAnswer = (isConfirmed: boolean) => {
         pending?.resolve(isConfirmed);
         setPending(null);

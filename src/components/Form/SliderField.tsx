@@ -44,7 +44,9 @@ export function SliderField({ label, value, range, step, formatValue, isLive, on
                 minimumTrackTintColor={colors.chart}
                 maximumTrackTintColor={colors.border}
                 thumbTintColor={colors.primary}
-                onValueChange={isLive ? commitValue : setDraggedValue}
+                onSlidingStart={setDraggedValue}
+                // A screen reader changes the value without starting or completing a drag.
+                onValueChange={isLive || draggedValue === null ? commitValue : setDraggedValue}
                 onSlidingComplete={commitValue}
                 style={styles.slider}
             />

@@ -1,5 +1,5 @@
 import { type RefObject, useCallback, useMemo, useRef, useState } from 'react';
-import { useThrottledCallback } from 'use-debounce';
+import { useDebouncedCallback, useThrottledCallback } from 'use-debounce';
 import type { Bounds } from '../../geo/bounds';
 import { type Camera, fitCamera, type Padding, type Size, Viewport } from '../../geo/viewport';
 import type { MapHandle } from '../../ports/mapView';
@@ -34,6 +34,9 @@ export function useMapController(initialFit?: { bounds: Bounds; padding: Padding
     const [isMoving, setIsMoving] = useState(false);
     const setCameraThrottled = useThrottledCallback(setCamera, VIEWPORT_INTERVAL_MS);
 
+    // iOS reports no end for a camera animation that a tap has cancelled.
+    const endMoveAfterTimeout = useDebouncedCallback(() => setIsMoving(false), CAMERA_ANIMATION_MS);
+
     const moveCamera = useCallback<MapController['moveCamera']>(
         (getCamera, durationMs) => {
             if (!targetRef.current || !size) return;
@@ -66,6 +69,7 @@ export function useMapController(initialFit?: { bounds: Bounds; padding: Padding
             onCameraMove(movedCamera, isUserGesture) {
                 if (isUserGesture) targetRef.current = { camera: movedCamera, isUserDriven: true };
                 setIsMoving(true);
+                endMoveAfterTimeout();
                 setCameraThrottled(movedCamera);
             },
             onCameraIdle(finalCamera) {

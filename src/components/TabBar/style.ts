@@ -23,5 +23,5 @@ export const styles = StyleSheet.create({
         borderRadius: 2,
         backgroundColor: BRAND_COLORS.mint,
     },
-    label: { fontSize: 12, lineHeight: 16 },
+    label: { fontSize: 12 },
 });

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRunAction } from '../../providers/runtime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -23,6 +23,8 @@ export function Toast({ isOverMap }: { isOverMap: boolean }) {
 
     useEffect(() => {
         if (!toast) return;
+        // The keyboard would cover the toast.
+        Keyboard.dismiss();
         AccessibilityInfo.announceForAccessibility(toast.message);
         const timer = setTimeout(
             () => dispatch(hideToast()),

@@ -1,5 +1,6 @@
 import * as Linking from 'expo-linking';
 import * as Sharing from 'expo-sharing';
+import { AppState, Platform } from 'react-native';
 import { expoLinks } from './expoLinks';
 
 jest.mock('expo-linking');
@@ -7,6 +8,8 @@ jest.mock('expo-sharing');
 jest.mock('expo-file-system', () => ({
     File: jest.fn((uri) => ({ name: uri.split('/').at(-1), size: 0 })),
 }));
+
+beforeEach(() => Sharing.getSharedPayloads.mockReturnValue([]));
 
 function launchWithUrl(url) {
     Linking.getLinkingURL.mockReturnValue(url);
@@ -44,3 +47,25 @@ test('a shared web address is never resolved, which would fetch it', async () =>
     expect(await launchWithUrl('tarnway://expo-sharing')).toEqual({ type: 'files', files: [] });
     expect(Sharing.getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
 });
+
+if (Platform.OS === 'android') {
+    const activateApp = () => AppState.addEventListener.mock.lastCall[1]('active');
+
+    test('a share that launches the app is delivered once, although it has no URL', async () => {
+        Linking.getLinkingURL.mockReturnValue(null);
+        Sharing.getSharedPayloads.mockReturnValue([{ value: 'content://mail/17' }]);
+        Sharing.getResolvedSharedPayloadsAsync.mockResolvedValue([{ value: 'content://mail/17' }]);
+        const onContent = jest.fn();
+        expoLinks.subscribeToIncoming(onContent);
+        activateApp();
+        await new Promise((resolve) => setTimeout(resolve));
+        expect(onContent.mock.calls).toMatchObject([[{ files: [{ name: '17' }] }]]);
+    });
+
+    test('a link that starts a new activity in a living runtime is delivered', async () => {
+        const content = launchWithUrl(null);
+        Linking.getLinkingURL.mockReturnValue('geo:45,14');
+        activateApp();
+        expect(await content).toEqual({ type: 'link', url: 'geo:45,14' });
+    });
+}

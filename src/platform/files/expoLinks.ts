@@ -5,7 +5,7 @@ import {
     getResolvedSharedPayloadsAsync,
     getSharedPayloads,
 } from 'expo-sharing';
-import { Share } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 import type { IncomingContent, InputFile, Links } from '../../ports/files';
 
 const FILE_URL = /^(content|file):/i;
@@ -40,13 +40,21 @@ async function deliverUrl(
     // The native side keeps the URL, so the reload for Arabic would deliver it again.
     Linking.clearInitialURL();
     if (url.startsWith(SHARE_URL_PREFIX)) {
-        await onContent({ type: 'files', files: await readSharedFiles() });
+        await onContent({ type: 'files', files: await readSharedFiles().catch(() => []) });
         clearSharedPayloads();
     } else if (FILE_URL.test(url)) {
         await onContent({ type: 'files', files: [toInputFile(url)] });
+        // iOS hands over a copy, which would otherwise stay and be backed up to iCloud.
+        if (Platform.OS === 'ios' && url.includes('/Documents/Inbox/')) new File(url).delete();
     } else {
         await onContent({ type: 'link', url });
     }
+}
+
+function getLaunchUrl(): string | null {
+    // expo-linking reads the launch intent before expo-sharing has given it a URL.
+    const hasShare = Platform.OS === 'android' && getSharedPayloads().length > 0;
+    return Linking.getLinkingURL() ?? (hasShare ? SHARE_URL_PREFIX : null);
 }
 
 export const expoLinks: Links = {
@@ -59,11 +67,21 @@ export const expoLinks: Links = {
     },
 
     subscribeToIncoming(onContent) {
-        const launchUrl = Linking.getLinkingURL();
-        if (launchUrl) void deliverUrl(launchUrl, onContent);
-        const subscription = Linking.addEventListener('url', ({ url }) =>
-            deliverUrl(url, onContent),
-        );
-        return () => subscription.remove();
+        const pendingUrls = new Set<string>();
+        const deliverOnce = async (url: string | null) => {
+            if (!url || pendingUrls.has(url)) return;
+            pendingUrls.add(url);
+            await deliverUrl(url, onContent).finally(() => pendingUrls.delete(url));
+        };
+        void deliverOnce(getLaunchUrl());
+        const subscriptions = [
+            Linking.addEventListener('url', ({ url }) => deliverOnce(url)),
+            // A new Android activity in a runtime that is still alive sends no `url` event.
+            AppState.addEventListener('change', (state) => {
+                if (state === 'active' && Platform.OS === 'android')
+                    void deliverOnce(getLaunchUrl());
+            }),
+        ];
+        return () => subscriptions.forEach((subscription) => subscription.remove());
     },
 };

@@ -65,3 +65,10 @@ test("the app's own animation is not reported as a gesture, which would end foll
     listProps('Map')[0].onRegionIsChanging({ nativeEvent });
     expect(onCameraMove).toHaveBeenCalledWith(CAMERA, false);
 });
+
+test('a movable map never sets dragPan, which would cancel the long press on Android', () => {
+    render(createMap({ isMoveEnabled: true }));
+    expect(listProps('Map')[0].dragPan).toBeUndefined();
+    screen.rerender(createMap({ isMoveEnabled: false }));
+    expect(listProps('Map')[0].dragPan).toBeUndefined();
+});

@@ -61,6 +61,9 @@ export function NativeMapView({
         sources: {},
         layers: [background, OVERLAY_ANCHOR],
     });
+    // Once `dragPan` has been set to true, the Android map cancels every gesture handler above it,
+    // such as the long press. Left unset it still pans, and an active handler takes its touches.
+    const [dragPan] = useState(isMoveEnabled ? undefined : false);
     const [initialViewState] = useState(toViewState(props.initialCamera));
 
     useImperativeHandle(ref, () => ({
@@ -84,7 +87,7 @@ export function NativeMapView({
             mapStyle={baseStyle}
             // A texture view can scroll and take part in screen transitions; a surface view cannot.
             androidView="texture"
-            dragPan={isMoveEnabled}
+            dragPan={dragPan}
             touchZoom={isMoveEnabled}
             doubleTapZoom={isMoveEnabled}
             doubleTapHoldZoom={isMoveEnabled}

@@ -75,16 +75,19 @@ export class AppDriver {
         return this.getByRole('group', 'recording.statistics');
     }
 
+    /** Hovering scrolls first; a scroll event that arrives during the press would cancel it. */
+    async press(locator) {
+        await locator.hover();
+        await locator.click();
+    }
+
     async tap(key, values?) {
-        await this.getByRole('button', key, values).click();
+        await this.press(this.getByRole('button', key, values));
     }
 
     /** Taps a list row, whose accessible name also holds its subtitle. */
     async tapRow(key) {
-        await this.page
-            .getByRole('button', { name: this.t(key) })
-            .first()
-            .click();
+        await this.press(this.page.getByRole('button', { name: this.t(key) }).first());
     }
 
     async tapSystemButton(name) {
