@@ -45,7 +45,7 @@ export function SimulatorShell({ simulator, app }: { simulator: TrailSimulator; 
                 <PhoneControls simulator={simulator} />
                 <h2>Notifications</h2>
                 <NotificationList simulator={simulator} />
-                <p>{alerts.length} alerts so far</p>
+                <p>Alerts so far: {alerts.length}</p>
             </aside>
             <button
                 className="handle"

@@ -29,6 +29,7 @@ export interface SimulatorState extends HikerState {
 }
 
 const STORAGE_KEY = 'simulator';
+const MAX_TICK_MS = 2000;
 const TICK_INTERVAL_MS = 250;
 const ACCURACY_M = { good: 5, weak: 60 };
 
@@ -60,10 +61,13 @@ export class TrailSimulator {
         let dueS = 0;
         for (;;) {
             const tick = systemClock.sleep(TICK_INTERVAL_MS);
-            dueS += (this.state.speedFactor * TICK_INTERVAL_MS) / 1000;
+            const startMs = performance.now();
             if (dueS >= 1) await this.advanceTime(Math.floor(dueS));
             dueS %= 1;
             await tick;
+            // A slow renderer lengthens the tick; the cap covers a suspended tab.
+            const elapsedMs = Math.min(performance.now() - startMs, MAX_TICK_MS);
+            dueS += (this.state.speedFactor * elapsedMs) / 1000;
         }
     }
 

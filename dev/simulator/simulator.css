@@ -19,6 +19,10 @@
     position: absolute;
     inset: 0;
 }
+/* A browser would scroll the sheet's container to a field that is focused while it slides in. */
+.app [role='dialog'] > div {
+    overflow: clip;
+}
 .panel,
 .system,
 .vibration {
