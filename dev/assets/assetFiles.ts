@@ -10,5 +10,8 @@ export function writeAsset(relativePath: string, content: Uint8Array | string): 
 
 export function renderSvg(content: string, viewBox: string, width: number) {
     const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${content}</svg>`;
-    return new Resvg(svg, { fitTo: { mode: 'width', value: width }, font: { loadSystemFonts: false } }).render();
+    return new Resvg(svg, {
+        fitTo: { mode: 'width', value: width },
+        font: { loadSystemFonts: false },
+    }).render();
 }

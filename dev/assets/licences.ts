@@ -8,19 +8,39 @@ function readLicence(directory: string) {
     const texts = readdirSync(directory)
         .filter((fileName) => /^licen[cs]e/i.test(fileName))
         .map((fileName) => readFileSync(`${directory}/${fileName}`, 'utf8'));
-    return { name: String(name), licence: String(license), text: texts.join('\n\n') || String(license) };
+    return {
+        name: String(name),
+        licence: String(license),
+        text: texts.join('\n\n') || String(license),
+    };
 }
 
 /** Collects the licence of every package that ships in the app; equal texts are listed once. */
 export function writeLicences(): void {
     exportPhoneBundles();
-    const directories = new Set([...listBundledPackages(), ...Object.keys(dependencies).map((name) => `node_modules/${name}`)]);
-    const sample = { name: 'zbevnica.gpx (gpxpy)', licence: 'Apache-2.0', text: readFileSync('assets/sample/LICENSE.txt', 'utf8') };
+    const directories = new Set([
+        ...listBundledPackages(),
+        ...Object.keys(dependencies).map((name) => `node_modules/${name}`),
+    ]);
+    const sample = {
+        name: 'zbevnica.gpx (gpxpy)',
+        licence: 'Apache-2.0',
+        text: readFileSync('assets/sample/LICENSE.txt', 'utf8'),
+    };
     const groups = new Map<string, { packages: string[]; licence: string; text: string }>();
-    for (const { name, licence, text: wrappedText } of [...[...directories].sort().map(readLicence), sample]) {
+    for (const { name, licence, text: wrappedText } of [
+        ...[...directories].sort().map(readLicence),
+        sample,
+    ]) {
         const paragraphs = wrappedText.trim().split(/\r?\n\s*\n/);
-        const text = paragraphs.map((paragraph) => paragraph.trim().replace(/\s+/g, ' ')).join('\n\n');
-        groups.set(text, { packages: [...new Set([...(groups.get(text)?.packages ?? []), name])], licence, text });
+        const text = paragraphs
+            .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
+            .join('\n\n');
+        groups.set(text, {
+            packages: [...new Set([...(groups.get(text)?.packages ?? []), name])],
+            licence,
+            text,
+        });
     }
     writeAsset('licences.json', JSON.stringify([...groups.values()], null, 1));
 }

@@ -59,7 +59,9 @@ function readGlyph(source: string): Glyph {
     const svg = readFileSync(join(__dirname, '../../node_modules', `${source}.svg`), 'utf8');
     return {
         size: Number(/viewBox="0 0 (\d+)/.exec(svg)?.[1]),
-        paths: [...svg.matchAll(/\sd="([^"]+)"/g)].map(([, path]) => path.replace(/(&#x\w+;|\s)+/g, ' ')),
+        paths: [...svg.matchAll(/\sd="([^"]+)"/g)].map(([, path]) =>
+            path.replace(/(&#x\w+;|\s)+/g, ' '),
+        ),
     };
 }
 
@@ -67,8 +69,13 @@ function renderDistanceField({ size, paths }: Glyph): Buffer {
     const padding = (size * SDF_PADDING) / (SDF_SIZE - 2 * SDF_PADDING);
     const viewBox = [-padding, -padding, size + 2 * padding, size + 2 * padding].join(' ');
     const width = SDF_SIZE * OVERSAMPLING;
-    const { pixels } = renderSvg(paths.map((path) => `<path d="${path}"/>`).join(''), viewBox, width);
-    const isInside = (x: number, y: number) => x >= 0 && x < width && pixels[(y * width + x) * 4 + 3] > 127;
+    const { pixels } = renderSvg(
+        paths.map((path) => `<path d="${path}"/>`).join(''),
+        viewBox,
+        width,
+    );
+    const isInside = (x: number, y: number) =>
+        x >= 0 && x < width && pixels[(y * width + x) * 4 + 3] > 127;
 
     const image = new PNG({ width: SDF_SIZE, height: SDF_SIZE });
     const searchRadius = SDF_RADIUS * OVERSAMPLING;
@@ -90,12 +97,18 @@ function renderDistanceField({ size, paths }: Glyph): Buffer {
 }
 
 export function writeMapImages(): void {
-    const glyphs = Object.entries(SYMBOL_SOURCES).map(([symbol, source]) => [symbol, readGlyph(source)] as const);
+    const glyphs = Object.entries(SYMBOL_SOURCES).map(
+        ([symbol, source]) => [symbol, readGlyph(source)] as const,
+    );
     writeAsset('symbols/glyphs.json', JSON.stringify(Object.fromEntries(glyphs), null, 1));
-    for (const [symbol, glyph] of glyphs) writeAsset(`symbols/${symbol}.png`, renderDistanceField(glyph));
+    for (const [symbol, glyph] of glyphs)
+        writeAsset(`symbols/${symbol}.png`, renderDistanceField(glyph));
 
     writeAsset('map/finish-flag.png', renderDistanceField(readGlyph(`${MAKI}/racetrack`)));
-    writeAsset('map/chevron.png', renderDistanceField({ size: 15, paths: ['M3 2.5 5.5 0 13 7.5 5.5 15 3 12.5 8 7.5Z'] }));
+    writeAsset(
+        'map/chevron.png',
+        renderDistanceField({ size: 15, paths: ['M3 2.5 5.5 0 13 7.5 5.5 15 3 12.5 8 7.5Z'] }),
+    );
     const cone = `<radialGradient id="fade" gradientUnits="userSpaceOnUse" cx="50" cy="50" r="50">
         <stop offset="0.2" stop-color="${BRAND_COLORS.petrol}" stop-opacity="0.7"/>
         <stop offset="1" stop-color="${BRAND_COLORS.petrol}" stop-opacity="0.15"/></radialGradient>

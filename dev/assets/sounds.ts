@@ -10,13 +10,18 @@ interface Note {
 const SAMPLE_RATE_HZ = 22_050;
 const RAMP_S = 0.008;
 
-function synthesizeWave(notes: Note[], { volume, decayPerS }: { volume: number; decayPerS: number }): Uint8Array {
+function synthesizeWave(
+    notes: Note[],
+    { volume, decayPerS }: { volume: number; decayPerS: number },
+): Uint8Array {
     const totalS = Math.max(...notes.map((note) => note.startS + note.durationS));
     const samples = Int16Array.from({ length: totalS * SAMPLE_RATE_HZ }, (_sample, index) => {
         const amplitudes = notes.map(({ startS, durationS, frequencyHz }) => {
             const timeS = index / SAMPLE_RATE_HZ - startS;
             const ramp = Math.max(0, Math.min(1, timeS / RAMP_S, (durationS - timeS) / RAMP_S));
-            return ramp * Math.exp(-decayPerS * timeS) * Math.sin(2 * Math.PI * frequencyHz * timeS);
+            return (
+                ramp * Math.exp(-decayPerS * timeS) * Math.sin(2 * Math.PI * frequencyHz * timeS)
+            );
         });
         return 32_767 * volume * amplitudes.reduce((sum, amplitude) => sum + amplitude);
     });
