@@ -72,8 +72,15 @@ test('a long press and drag moves a waypoint and not the map', async ({ app }) =
     await app.map.drag(point, target, { holdMs: LONG_PRESS_MS });
     await app.map.waitUntilIdle();
     expect(await app.map.getCamera()).toEqual(cameraBefore);
-    await app.map.clickPoints([target]);
-    await expect(app.sheet).toContainText(/Žbevnica summit.*45\.465\d\d, 14\.025\d\d/);
+    await app.openTab('tabs.waypoints');
+    await expect(
+        app.page.getByRole('button', { name: /Žbevnica summit.*45\.465\d\d, 14\.025\d\d/ }),
+    ).toBeVisible();
+});
+
+test('a tap on a marker opens its waypoint', async ({ app }) => {
+    await app.map.clickPoints([await app.map.getScreenPoint(SUMMIT)]);
+    await expect(app.sheet).toContainText('Žbevnica summit');
 });
 
 test('coordinates out of range show an inline error, and valid ones add a waypoint', async ({

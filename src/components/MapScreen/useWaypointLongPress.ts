@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
+import { Gesture, type PanGestureHandlerEventPayload } from 'react-native-gesture-handler';
 import type { LatLon } from '../../geo/sphere';
 import type { Viewport } from '../../geo/viewport';
 import type { Waypoint } from '../../model/waypoint';
@@ -20,9 +20,15 @@ export function useWaypointLongPress(viewport: Viewport | null) {
     const [press, setPress] = useState<{ waypoint: Waypoint | undefined } | null>(null);
     const [dragPosition, setDragPosition] = useState<LatLon | null>(null);
 
-    const finishPress = async (isCompleted: boolean) => {
-        if (isCompleted && press?.waypoint && dragPosition)
-            await dispatch(moveWaypoint(press.waypoint.id, dragPosition));
+    const getDragPosition = ({
+        translationX: x,
+        translationY: y,
+    }: PanGestureHandlerEventPayload) => {
+        if (!viewport || !press?.waypoint || Math.hypot(x, y) < MIN_DRAG_DISTANCE) return null;
+        return viewport.translatePosition(press.waypoint, { x, y });
+    };
+    const finishPress = async (position: LatLon | null) => {
+        if (press?.waypoint && position) await dispatch(moveWaypoint(press.waypoint.id, position));
         setPress(null);
         setDragPosition(null);
     };
@@ -42,12 +48,11 @@ export function useWaypointLongPress(viewport: Viewport | null) {
                     : openSheet({ type: 'newWaypoint', position, name: '' }),
             );
         })
-        .onUpdate(({ translationX: x, translationY: y }) => {
-            if (!viewport || !press?.waypoint) return;
-            const hasMoved = Math.hypot(x, y) >= MIN_DRAG_DISTANCE;
-            setDragPosition(hasMoved ? viewport.translatePosition(press.waypoint, { x, y }) : null);
-        })
-        .onEnd((_event, isCompleted) => void finishPress(isCompleted));
+        .onUpdate((event) => setDragPosition(getDragPosition(event)))
+        // From the event, because the last update may not have been rendered yet.
+        .onEnd(
+            (event, isCompleted) => void finishPress(isCompleted ? getDragPosition(event) : null),
+        );
 
     return {
         gesture,
