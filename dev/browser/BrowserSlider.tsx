@@ -6,6 +6,8 @@ export function BrowserSlider(props: SliderProps) {
     return (
         <Slider
             {...props}
+            // It caches its position, which can be 0 after a first layout, until the next resize.
+            onPointerDown={() => window.dispatchEvent(new Event('resize'))}
             inverted={useIsRightToLeft()}
             aria-valuenow={props.value}
             aria-valuemin={props.minimumValue}

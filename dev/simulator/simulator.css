@@ -21,7 +21,11 @@
 }
 /* A browser would scroll the sheet's container to a field that is focused while it slides in. */
 .app [role='dialog'] > div {
-    overflow: clip;
+    overflow: clip !important;
+}
+/* A text selection would end the drag. */
+.app [role='slider'] {
+    user-select: none;
 }
 .panel,
 .system,

@@ -65,7 +65,7 @@ test('a frame of too many tiles is refused until the maximum zoom is lowered', a
     await app.map.jumpTo({ ...SUMMIT, zoom: 6 });
     await expect(app.page.getByRole('alert')).toContainText('at most 100,000 tiles');
     await expect(app.getByRole('button', 'common.continue')).toBeDisabled();
-    await app.dragSlider('regions.maxZoom', 0.5);
+    await app.dragSlider('regions.maxZoom', 0.4);
     await expect(app.getByRole('button', 'common.continue')).toBeEnabled();
 });
 

@@ -59,6 +59,23 @@ export function RegionOptions({ bbox, mapStyle, onChangeStyle, onContinue }: Pro
 
     return (
         <FloatingCard style={styles.options}>
+            {/* Above the sliders, so that its appearance does not move them during a drag. */}
+            {refusal ? (
+                <AppText role="alert" variant="caption" color="danger">
+                    {t(`regions.refusal.${refusal}`, {
+                        limit: formatter.formatNumber(MAX_REGION_TILE_COUNT),
+                        free: formatter.formatBytes(freeBytes).text,
+                    })}
+                </AppText>
+            ) : (
+                (lacksDetail || availableZoom < requestedZoom.max) && (
+                    <AppText variant="caption" color="secondaryText">
+                        {lacksDetail
+                            ? t('regions.overviewOnly', { zoom: OVERVIEW_ZOOM })
+                            : t('regions.enlarged', { zoom: availableZoom })}
+                    </AppText>
+                )
+            )}
             <ScrollView bounces={false} contentContainerStyle={styles.optionsContent}>
                 <ChoiceGroup
                     label={t('layers.title')}
@@ -90,22 +107,6 @@ export function RegionOptions({ bbox, mapStyle, onChangeStyle, onContinue }: Pro
                     </Column>
                 </Row>
             </ScrollView>
-            {refusal ? (
-                <AppText role="alert" variant="caption" color="danger">
-                    {t(`regions.refusal.${refusal}`, {
-                        limit: formatter.formatNumber(MAX_REGION_TILE_COUNT),
-                        free: formatter.formatBytes(freeBytes).text,
-                    })}
-                </AppText>
-            ) : (
-                (lacksDetail || availableZoom < requestedZoom.max) && (
-                    <AppText variant="caption" color="secondaryText">
-                        {lacksDetail
-                            ? t('regions.overviewOnly', { zoom: OVERVIEW_ZOOM })
-                            : t('regions.enlarged', { zoom: availableZoom })}
-                    </AppText>
-                )
-            )}
             <Row>
                 <Column fill>
                     <AppText variant="label">
