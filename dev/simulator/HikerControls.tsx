@@ -1,35 +1,14 @@
-import { useEffect, useState } from 'react';
-import { selectTracks } from '../../src/storage/tracks';
 import { Select, Toggle } from './controls';
+import { TrackSelect } from './TrackSelect';
 import type { TrailSimulator } from './TrailSimulator';
 import { useSimulatorState } from './useSimulatorState';
 
 export function HikerControls({ simulator }: { simulator: TrailSimulator }) {
     const { simulatorState: state, phoneState } = useSimulatorState(simulator);
-    const [trackNames, setTrackNames] = useState<Record<string, string>>({});
-
-    useEffect(() => {
-        void simulator.getCoreServices().then(({ database, events }) => {
-            const loadTrackNames = async () =>
-                setTrackNames(
-                    Object.fromEntries(
-                        (await selectTracks(database)).map(({ id, name }) => [id, name]),
-                    ),
-                );
-            events.on('tracksChanged', loadTrackNames);
-            return loadTrackNames();
-        });
-    }, [simulator]);
-
     return (
         <>
             <h2>Hiker · {new Date(phoneState.timeMs).toLocaleTimeString('en-GB')}</h2>
-            <Select
-                label="Walks"
-                value={state.chosenTrackId}
-                options={{ '': 'The followed track', ...trackNames }}
-                onChange={(chosenTrackId) => simulator.updateState({ chosenTrackId })}
-            />
+            <TrackSelect simulator={simulator} />
             <label>
                 Speed {state.speedFactor}×
                 <input
