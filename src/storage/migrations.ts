@@ -109,6 +109,12 @@ const MAIN_SCHEMA_1 = `
         value TEXT NOT NULL
     )`;
 
+/** With these, the map reads only the rows in view, whatever the size of the library. */
+const MAIN_SCHEMA_2 = `
+    CREATE INDEX waypointsByPosition ON waypoints (lat, lon);
+    CREATE INDEX tracksByBounds ON tracks (status, visible, north, south, east, west);
+    DROP INDEX tracksByStatus`;
+
 const TILE_SCHEMA_1 = `
     CREATE TABLE tiles (
         tileKey TEXT PRIMARY KEY,
@@ -135,5 +141,5 @@ const TILE_SCHEMA_1 = `
         WHERE tileKey = OLD.tileKey;
     END`;
 
-export const MAIN_MIGRATIONS = [MAIN_SCHEMA_1];
+export const MAIN_MIGRATIONS = [MAIN_SCHEMA_1, MAIN_SCHEMA_2];
 export const TILE_MIGRATIONS = [TILE_SCHEMA_1];

@@ -42,9 +42,9 @@ export async function selectVisibleTracks(
 ): Promise<{ id: string; colour: string; spanDeg: number }[]> {
     return sql.query(
         `SELECT id, colour, max(east - west, north - south) AS spanDeg FROM tracks
-        WHERE status = 'saved' AND visible AND north >= ?2 AND south <= ?4
+        WHERE status = 'saved' AND visible = 1 AND north >= ?2 AND south <= ?4
             AND (east >= ?1 AND west <= ?3 OR east - 360 >= ?1 OR west + 360 <= ?3)
-        ORDER BY createdAt`,
+        ORDER BY createdAt, key`,
         bounds,
     );
 }

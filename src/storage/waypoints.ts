@@ -1,3 +1,4 @@
+import type { Bounds } from '../geo/bounds';
 import type { Waypoint } from '../model/waypoint';
 import type { SqlExecutor } from '../ports/sqlite';
 
@@ -24,6 +25,36 @@ function toWaypoint(row: WaypointRow): Waypoint {
 /** In insertion order. */
 export async function selectWaypoints(sql: SqlExecutor): Promise<Waypoint[]> {
     return (await sql.query<WaypointRow>('SELECT * FROM waypoints ORDER BY rowid')).map(toWaypoint);
+}
+
+/** In insertion order. `bounds` may extend past the antimeridian on either side. */
+export async function selectWaypointsInBounds(
+    sql: SqlExecutor,
+    bounds: Bounds,
+): Promise<Waypoint[]> {
+    const rows = await sql.query<WaypointRow>(
+        `SELECT * FROM waypoints
+        WHERE lat BETWEEN ?2 AND ?4
+            AND (lon BETWEEN ?1 AND ?3 OR lon - 360 >= ?1 OR lon + 360 <= ?3)
+        ORDER BY rowid`,
+        bounds,
+    );
+    return rows.map(toWaypoint);
+}
+
+/** The first `limit` of the waypoints `ids` that have no height. */
+export async function selectWaypointsWithoutElevation(
+    sql: SqlExecutor,
+    ids: string[],
+    limit: number,
+): Promise<Waypoint[]> {
+    const rows = await sql.query<WaypointRow>(
+        `SELECT * FROM waypoints
+        WHERE id IN (SELECT value FROM json_each(?)) AND eleSource = 'none'
+        ORDER BY rowid LIMIT ?`,
+        [JSON.stringify(ids), limit],
+    );
+    return rows.map(toWaypoint);
 }
 
 export async function selectWaypoint(sql: SqlExecutor, id: string): Promise<Waypoint | null> {

@@ -5,7 +5,6 @@ import { showError } from './thunks/errors';
 import { receiveContent } from './thunks/incoming';
 import { resumePendingIntent } from './thunks/locationIntents';
 import { fallBackToDefaultStyle } from './thunks/settings';
-import { loadWaypoints } from './thunks/waypoints';
 import { resetHikeChoices, setFollowMe, showMap } from './uiSlice';
 
 /** The sheet of an incoming link or file would replace the editor and drop the typed text. */
@@ -54,7 +53,9 @@ export function connectStore(store: AppStore, services: Services): void {
     events.on('tracksChanged', () =>
         updateState({ trackRevision: getState().service.trackRevision + 1 }),
     );
-    events.on('waypointsChanged', () => dispatch(loadWaypoints()));
+    events.on('waypointsChanged', () =>
+        updateState({ waypointRevision: getState().service.waypointRevision + 1 }),
+    );
     events.on('backgroundError', (error) => dispatch(showError(error)));
     events.on('permissionsChanged', (permissions) => {
         updateState({ permissions });
@@ -76,5 +77,4 @@ export function connectStore(store: AppStore, services: Services): void {
         await waitUntilEditorIsClosed(store);
         await dispatch(receiveContent(content));
     });
-    void dispatch(loadWaypoints());
 }

@@ -1,23 +1,18 @@
-import type { Waypoint } from '../model/waypoint';
 import { isGuidanceActive } from '../services/guidance/guidanceStatus';
 import { hasPosition } from '../services/permissions/permissionState';
 import type { AppState } from './createStore';
-
-const NO_WAYPOINTS: Waypoint[] = [];
 
 export const selectSettings = (state: AppState) => state.service.settings;
 export const selectPermissions = (state: AppState) => state.service.permissions;
 export const selectRecording = (state: AppState) => state.service.recording;
 export const selectGuidance = (state: AppState) => state.service.guidance;
-export const selectWaypoints = (state: AppState) => state.service.waypoints ?? NO_WAYPOINTS;
+export const selectIsOnline = (state: AppState) => state.service.isOnline;
+export const selectTrackRevision = (state: AppState) => state.service.trackRevision;
+export const selectWaypointRevision = (state: AppState) => state.service.waypointRevision;
 export const selectHasLocationAccess = (state: AppState) =>
     hasPosition(state.service.permissions.location);
 export const selectPosition = (state: AppState) =>
     selectHasLocationAccess(state) ? state.service.position : null;
-
-export function selectWaypoint(state: AppState, waypointId: string): Waypoint | undefined {
-    return selectWaypoints(state).find((waypoint) => waypoint.id === waypointId);
-}
 
 export function selectIsHikeActive({ service }: AppState): boolean {
     return service.recording?.state === 'recording' || isGuidanceActive(service.guidance);

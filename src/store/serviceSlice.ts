@@ -1,7 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { OfflineRegion } from '../model/region';
 import type { Settings } from '../model/settings';
-import type { Waypoint } from '../model/waypoint';
 import type { Services } from '../services/createServices';
 import type { GuidanceStatus } from '../services/guidance/guidanceStatus';
 import type { LocationMode } from '../services/location/LocationController';
@@ -23,10 +22,9 @@ export interface ServiceState {
     regions: OfflineRegion[];
     isOnline: boolean;
     operation: OperationStatus | null;
-    /** Null until they are loaded. */
-    waypoints: Waypoint[] | null;
-    /** Increases with every change of the saved tracks, which screens load on demand. */
+    /** A revision increases with every change of its records, which screens load on demand. */
     trackRevision: number;
+    waypointRevision: number;
 }
 
 /** The part of ServiceState that the services hold in memory. */
@@ -51,8 +49,8 @@ export function createServiceReducer(services: Services) {
         ...readServiceSnapshot(services),
         isOnline: true,
         operation: null,
-        waypoints: null,
         trackRevision: 0,
+        waypointRevision: 0,
     };
     // A plain reducer, because Immer would freeze objects that the services still own.
     return (state = initialState, action: UnknownAction): ServiceState =>

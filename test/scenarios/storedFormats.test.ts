@@ -7,7 +7,7 @@ import { LongTask } from '../../src/services/LongTask';
 import { readLibrary } from '../support/inputFiles';
 import { TestHiker } from '../support/TestHiker';
 
-// These fixtures were written by version 1.0.0. They are never regenerated.
+// Released fixtures are never regenerated. A later format holds only the files that it changed.
 const FIXTURE_DIRECTORY = 'test/fixtures/format-1';
 const EXPECTED = JSON.parse(readFileSync(`${FIXTURE_DIRECTORY}/expected.json`, 'utf8'));
 
@@ -20,11 +20,12 @@ test('a backup of format 1 restores completely', async () => {
     expect(services.regions.current).toMatchObject([EXPECTED.region]);
 });
 
-describe('databases of format 1', () => {
+describe.each([1, 2])('databases of format %i', (format) => {
     let dataDirectory, hiker;
     beforeEach(async () => {
         dataDirectory = mkdtempSync(join(tmpdir(), 'tarnway-format-'));
         cpSync(FIXTURE_DIRECTORY, dataDirectory, { recursive: true });
+        cpSync(`test/fixtures/format-${format}`, dataDirectory, { recursive: true });
         hiker = await TestHiker.create({ dataDirectory, phoneState: { timeMs: EXPECTED.timeMs } });
     });
     afterEach(() => rmSync(dataDirectory, { recursive: true }));

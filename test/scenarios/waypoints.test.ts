@@ -18,6 +18,38 @@ const readWaypoint = async () => (await services.waypoints.listWaypoints())[0];
 const updateWaypoint = (changes) => services.waypoints.updateWaypoint(waypointId, changes);
 const fillElevation = () => services.waypoints.fillMissingElevations([waypointId]);
 
+describe('query by bounds', () => {
+    beforeEach(async () => {
+        for (const [name, lat, lon] of [
+            ['Same latitude', 46.5, 9.5],
+            ['Same longitude', 47.5, 8],
+            ['Taveuni west', -16.9, 179.95],
+            ['Taveuni east', -16.8, -179.95],
+        ])
+            await services.waypoints.createWaypoint({ name, lat, lon });
+    });
+
+    test.each([
+        [[7, 46, 9, 47], ['Summit']],
+        [[179, -17, 180, -16], ['Taveuni west']],
+        [
+            [179, -17, 181, -16],
+            ['Taveuni west', 'Taveuni east'],
+        ],
+        [
+            [-181, -17, -179, -16],
+            ['Taveuni west', 'Taveuni east'],
+        ],
+        [
+            [-256, 0, 256, 256],
+            ['Summit', 'Same latitude', 'Same longitude'],
+        ],
+    ])('%j returns %j', async (bounds, expectedNames) => {
+        const waypoints = await services.waypoints.listWaypointsInBounds(bounds);
+        expect(waypoints.map(({ name }) => name)).toEqual(expectedNames);
+    });
+});
+
 describe('heights', () => {
     test('a waypoint without a height gets one from the model', async () => {
         await fillElevation();

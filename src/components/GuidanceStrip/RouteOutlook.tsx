@@ -2,18 +2,21 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useGuidanceRouteIndex } from '../../hooks/useGuidanceRouteIndex';
+import { useWaypointsInBounds } from '../../hooks/useWaypointsInBounds';
 import { useFormatter } from '../../providers/runtime';
 import { getDaylightOutlook } from '../../services/guidance/daylight';
 import type { RouteGuidanceStatus } from '../../services/guidance/guidanceStatus';
-import { findNextWaypoint, listRouteWaypoints } from '../../services/guidance/routeWaypoints';
-import { useAppSelector } from '../../store/hooks';
-import { selectWaypoints } from '../../store/selectors';
+import {
+    findNextWaypoint,
+    getWaypointSearchBounds,
+    listRouteWaypoints,
+} from '../../services/guidance/routeWaypoints';
 import { ElevationChart } from '../Chart/ElevationChart';
 import { IconText } from '../Icon/IconText';
 import { Row } from '../Layout/Layout';
 import { useStyles } from './style';
 
-/** The hiker's place on the elevation profile, the next waypoint and the sunset. */
+/** The current position on the elevation profile, the next waypoint and the sunset. */
 export function RouteOutlook({
     guidance: { reversed, progressM, nearestPoint },
 }: {
@@ -24,7 +27,9 @@ export function RouteOutlook({
     const formatter = useFormatter();
     const nowMs = useCurrentTime(60_000);
     const index = useGuidanceRouteIndex();
-    const waypoints = useAppSelector(selectWaypoints);
+    const { waypoints } = useWaypointsInBounds(
+        useMemo(() => index && getWaypointSearchBounds(index), [index]),
+    );
     const profile = useMemo(() => index?.route.getProfile(reversed), [index, reversed]);
     const routeWaypoints = useMemo(
         () => (index ? listRouteWaypoints(index, waypoints, reversed) : []),

@@ -9,6 +9,7 @@ import { runIsolated } from '../../services/events';
 import { getMaxTileZoom } from '../../services/tiles/tileProviders';
 import { ViewportTileLoader } from '../../services/tiles/ViewportTileLoader';
 import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/selectors';
 import { RASTER_TILES, RELIEF_TILES } from './layers/baseLayers';
 
 const REDRAW_INTERVAL_MS = 150;
@@ -17,7 +18,7 @@ const REDRAW_INTERVAL_MS = 150;
 export function useMapTiles(style: MapStyle, viewport: Viewport): MapTiles {
     const { tileStore, tileDownloader, tileFiles, clock, events } = useServices();
     const isScreenActive = useIsScreenActive();
-    const isOnline = useAppSelector((state) => state.service.isOnline);
+    const isOnline = useAppSelector(selectIsOnline);
     const [loader] = useState(() => new ViewportTileLoader(tileStore, tileDownloader, clock));
     const [revision, setRevision] = useState(0);
     const requestRedraw = useThrottledCallback(

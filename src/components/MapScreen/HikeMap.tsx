@@ -2,15 +2,18 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { LatLon } from '../../geo/sphere';
+import { useWaypointsInBounds } from '../../hooks/useWaypointsInBounds';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectGuidance, selectWaypoints } from '../../store/selectors';
+import { selectGuidance } from '../../store/selectors';
 import { openSheet, setFollowMe } from '../../store/uiSlice';
 import { BRAND_COLORS } from '../../theme/colors';
 import { FILL_PARENT } from '../../theme/metrics';
 import { createMarkerOverlay, type Marker, toWaypointMarker } from '../Map/layers/markerOverlays';
 import { MapCanvas } from '../Map/MapCanvas';
-import { useLibraryOverlays } from '../Map/useLibraryOverlays';
+import { useDrawnTracks } from '../Map/useDrawnTracks';
+import { useTrackOverlay, useWaypointOverlay } from '../Map/useLibraryOverlays';
 import type { MapController } from '../Map/useMapController';
+import { useQueryBounds } from '../Map/useQueryBounds';
 import { findTouchedMarker, findTouchedTrack } from './hitTesting';
 import { useGuidanceOverlays } from './useGuidanceOverlays';
 import { usePositionOverlay } from './usePositionOverlay';
@@ -21,18 +24,21 @@ import { useWaypointLongPress } from './useWaypointLongPress';
 export function HikeMap({ controller }: { controller: MapController }) {
     const dispatch = useAppDispatch();
     const { viewport } = controller;
-    const waypoints = useAppSelector(selectWaypoints);
     const pin = useAppSelector((state) => state.ui.pin);
     const followedTrackId = useAppSelector((state) => {
         const guidance = selectGuidance(state);
         return guidance?.mode === 'direct' ? null : guidance?.subjectId;
     });
 
-    const { gesture, draggedWaypoint, isPressed } = useWaypointLongPress(viewport);
-    const library = useLibraryOverlays(viewport, {
-        trackId: followedTrackId,
-        waypointId: draggedWaypoint?.id,
+    const bounds = useQueryBounds(viewport);
+    const tracks = useDrawnTracks(bounds);
+    const { waypoints, isStale } = useWaypointsInBounds(bounds);
+    const { gesture, draggedWaypoint, isPressed } = useWaypointLongPress(viewport, {
+        waypoints,
+        isStale,
     });
+    const trackOverlay = useTrackOverlay(tracks, followedTrackId);
+    const waypointOverlay = useWaypointOverlay(waypoints, draggedWaypoint?.id);
     const guidance = useGuidanceOverlays();
     const recordingOverlays = useRecordingOverlays();
     const positionOverlay = usePositionOverlay();
@@ -47,9 +53,7 @@ export function HikeMap({ controller }: { controller: MapController }) {
     const openTouchedRecord = (position: LatLon) => {
         if (!viewport || isPressed) return;
         const waypoint = findTouchedMarker(waypoints, position, viewport);
-        const track = waypoint
-            ? undefined
-            : findTouchedTrack(library.drawnTracks, position, viewport);
+        const track = waypoint ? undefined : findTouchedTrack(tracks, position, viewport);
         if (pin && findTouchedMarker([pin], position, viewport))
             dispatch(openSheet({ type: 'pin', location: pin }));
         else if (waypoint) dispatch(openSheet({ type: 'waypoint', waypointId: waypoint.id }));
@@ -62,11 +66,11 @@ export function HikeMap({ controller }: { controller: MapController }) {
                 <MapCanvas
                     controller={controller}
                     overlays={[
-                        library.trackOverlay,
+                        trackOverlay,
                         ...guidance.walkedOverlays,
                         ...recordingOverlays,
                         ...guidance.aheadOverlays,
-                        library.waypointOverlay,
+                        waypointOverlay,
                         guidance.destinationOverlay,
                         highlightOverlay,
                         positionOverlay,

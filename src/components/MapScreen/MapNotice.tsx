@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
     selectIsForegroundOnly,
     selectIsHikeActive,
+    selectIsOnline,
     selectIsWrongWay,
     selectPermissions,
     selectRecording,
@@ -66,7 +67,7 @@ function useSuggestionNotice(viewport: Viewport | null): NoticeProps | null {
     const dispatch = useAppDispatch();
     const runAction = useRunAction();
     const { mapStyle } = useAppSelector(selectSettings);
-    const isOnline = useAppSelector((state) => state.service.isOnline);
+    const isOnline = useAppSelector(selectIsOnline);
     const dismissedNotices = useAppSelector((state) => state.ui.dismissedNotices);
     const lacksDetail =
         viewport !== null &&

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { Gesture, type PanGestureHandlerEventPayload } from 'react-native-gesture-handler';
 import type { LatLon } from '../../geo/sphere';
 import type { Viewport } from '../../geo/viewport';
+import type { LoadedWaypoints } from '../../hooks/useWaypointsInBounds';
 import type { Waypoint } from '../../model/waypoint';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectWaypoints } from '../../store/selectors';
+import { useAppDispatch } from '../../store/hooks';
 import { moveWaypoint } from '../../store/thunks/waypoints';
 import { openSheet, setFollowMe } from '../../store/uiSlice';
 import { findTouchedMarker } from './hitTesting';
@@ -14,11 +14,15 @@ const LONG_PRESS_MS = 400;
 const MIN_DRAG_DISTANCE = 8;
 
 /** A long press on a waypoint drags it; anywhere else it starts a new one. */
-export function useWaypointLongPress(viewport: Viewport | null) {
+export function useWaypointLongPress(
+    viewport: Viewport | null,
+    { waypoints, isStale }: LoadedWaypoints,
+) {
     const dispatch = useAppDispatch();
-    const waypoints = useAppSelector(selectWaypoints);
     const [press, setPress] = useState<{ waypoint: Waypoint | undefined } | null>(null);
-    const [dragPosition, setDragPosition] = useState<LatLon | null>(null);
+    const [draggedWaypoint, setDraggedWaypoint] = useState<Waypoint>();
+    // A dropped marker stays until `waypoints` has its new position, or it would jump back first.
+    if (draggedWaypoint && !press && !isStale) setDraggedWaypoint(undefined);
 
     const getDragPosition = ({
         translationX: x,
@@ -30,7 +34,6 @@ export function useWaypointLongPress(viewport: Viewport | null) {
     const finishPress = async (position: LatLon | null) => {
         if (press?.waypoint && position) await dispatch(moveWaypoint(press.waypoint.id, position));
         setPress(null);
-        setDragPosition(null);
     };
 
     const gesture = Gesture.Pan()
@@ -42,21 +45,20 @@ export function useWaypointLongPress(viewport: Viewport | null) {
             const position = viewport.toPosition(point);
             const waypoint = findTouchedMarker(waypoints, position, viewport);
             setPress({ waypoint });
+            setDraggedWaypoint(waypoint);
             dispatch(
                 waypoint
                     ? setFollowMe(false)
                     : openSheet({ type: 'newWaypoint', position, name: '' }),
             );
         })
-        .onUpdate((event) => setDragPosition(getDragPosition(event)))
+        .onUpdate((event) =>
+            setDraggedWaypoint(press?.waypoint && { ...press.waypoint, ...getDragPosition(event) }),
+        )
         // From the event, because the last update may not have been rendered yet.
         .onEnd(
             (event, isCompleted) => void finishPress(isCompleted ? getDragPosition(event) : null),
         );
 
-    return {
-        gesture,
-        isPressed: press !== null,
-        draggedWaypoint: press?.waypoint && { ...press.waypoint, ...dragPosition },
-    };
+    return { gesture, isPressed: press !== null, draggedWaypoint };
 }

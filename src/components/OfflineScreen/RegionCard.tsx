@@ -5,6 +5,7 @@ import type { OfflineRegion } from '../../model/region';
 import { useFormatter, useRunAction } from '../../providers/runtime';
 import { estimateFinalBytes } from '../../services/regions/regionDefinitions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/selectors';
 import { updateSettings } from '../../store/thunks/settings';
 import { showMap } from '../../store/uiSlice';
 import { AppText } from '../AppText/AppText';
@@ -29,7 +30,7 @@ export function RegionCard({ region }: { region: OfflineRegion }) {
     const { t } = useTranslation();
     const formatter = useFormatter();
     const confirmDeletion = useDeleteConfirmation();
-    const isOnline = useAppSelector((state) => state.service.isOnline);
+    const isOnline = useAppSelector(selectIsOnline);
     const state = region.state === 'queued' && !isOnline ? 'offline' : region.state;
     const size = formatter.formatBytes(estimateFinalBytes(region)).text;
     const percent = formatter.formatPercent(Math.floor(region.progress * 100)).text;

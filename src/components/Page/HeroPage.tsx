@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Bounds } from '../../geo/bounds';
 import type { LatLon } from '../../geo/sphere';
+import { useWaypointsInBounds } from '../../hooks/useWaypointsInBounds';
 import type { MapOverlay } from '../../ports/mapView';
 import { SPACING } from '../../theme/metrics';
 import { createDotOverlay } from '../Map/layers/trackOverlays';
@@ -10,6 +11,7 @@ import { MapCanvas } from '../Map/MapCanvas';
 import { MapCredit } from '../Map/MapCredit';
 import { useWaypointOverlay } from '../Map/useLibraryOverlays';
 import { useMapController } from '../Map/useMapController';
+import { useQueryBounds } from '../Map/useQueryBounds';
 import { BackButton } from './Page';
 import { HERO_HEIGHT, useStyles } from './style';
 
@@ -28,9 +30,10 @@ export function HeroPage({ bounds, trackOverlay, markedPosition, children }: Pro
         bounds,
         padding: { top: insets.top + 32, bottom: 68, horizontal: 72 },
     });
+    const { waypoints } = useWaypointsInBounds(useQueryBounds(map.viewport));
     const overlays = [
         ...(trackOverlay ? [trackOverlay] : []),
-        useWaypointOverlay(map.viewport),
+        useWaypointOverlay(waypoints),
         createDotOverlay(markedPosition ? [markedPosition] : []),
     ];
     return (

@@ -4,6 +4,7 @@ import { useAsyncValue } from '../../hooks/useAsyncValue';
 import type { Track } from '../../model/track';
 import { useServices } from '../../providers/runtime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectTrackRevision } from '../../store/selectors';
 import { pickAndImportFiles } from '../../store/thunks/files';
 import { requestLocationIntent } from '../../store/thunks/locationIntents';
 import { Button } from '../Button/Button';
@@ -28,7 +29,7 @@ export function TracksScreen() {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const services = useServices();
-    const revision = useAppSelector((state) => state.service.trackRevision);
+    const revision = useAppSelector(selectTrackRevision);
     const tracks = useAsyncValue(
         useCallback(() => services.tracks.listTracks().then(sortNewestFirst), [services]),
         revision,

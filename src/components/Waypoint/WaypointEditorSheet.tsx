@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { LatLon } from '../../geo/sphere';
+import { useWaypoint } from '../../hooks/useWaypoint';
 import { WAYPOINT_COLOURS, WAYPOINT_DEFAULTS, WAYPOINT_SYMBOLS } from '../../model/waypoint';
 import { useFormatter } from '../../providers/runtime';
 import { ELEVATION_RANGE_M } from '../../services/waypoints/parseElevationInput';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectWaypoint } from '../../store/selectors';
+import { useAppDispatch } from '../../store/hooks';
 import { saveWaypoint } from '../../store/thunks/waypoints';
 import { useColors } from '../../theme/useColors';
 import { AppText } from '../AppText/AppText';
@@ -30,7 +30,7 @@ export function NewWaypointSheet({ position, name }: { position: LatLon; name: s
 }
 
 export function EditWaypointSheet({ waypointId }: { waypointId: string }) {
-    const waypoint = useAppSelector((state) => selectWaypoint(state, waypointId));
+    const waypoint = useWaypoint(waypointId);
     return waypoint && <WaypointEditorSheet waypointId={waypointId} waypoint={waypoint} />;
 }
 

@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
 import { useSheetNavigation } from '../../hooks/useSheetNavigation';
+import { useWaypoint } from '../../hooks/useWaypoint';
 import { useServices } from '../../providers/runtime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectWaypoint } from '../../store/selectors';
+import { selectIsOnline } from '../../store/selectors';
 import { getLookupErrorKey, type LookupErrorKey } from '../../store/thunks/errors';
 import { exportWaypoints } from '../../store/thunks/files';
 import { requestLocationIntent } from '../../store/thunks/locationIntents';
@@ -21,7 +22,7 @@ type LookupStatusKey = 'common.loading' | 'waypoint.noElevation' | LookupErrorKe
 function ElevationLookup({ waypointId }: { waypointId: string }) {
     const { t } = useTranslation();
     const { waypoints } = useServices();
-    const isOnline = useAppSelector((state) => state.service.isOnline);
+    const isOnline = useAppSelector(selectIsOnline);
     const [statusKey, setStatusKey] = useState<LookupStatusKey>('common.loading');
     useEffect(() => {
         waypoints.fillMissingElevations([waypointId]).then(
@@ -38,7 +39,7 @@ export function WaypointSheet({ waypointId }: { waypointId: string }) {
     const { waypoints } = useServices();
     const openScreen = useSheetNavigation();
     const confirmDeletion = useDeleteConfirmation();
-    const waypoint = useAppSelector((state) => selectWaypoint(state, waypointId));
+    const waypoint = useWaypoint(waypointId);
     if (!waypoint) return null;
 
     const target = waypoints.toGuidanceTarget(waypoint);

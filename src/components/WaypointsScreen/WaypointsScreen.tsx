@@ -1,6 +1,9 @@
-import { useMemo } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAsyncValue } from '../../hooks/useAsyncValue';
+import { useServices } from '../../providers/runtime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectWaypointRevision } from '../../store/selectors';
 import { exportWaypoints } from '../../store/thunks/files';
 import { openSheet, showMap } from '../../store/uiSlice';
 import { Button } from '../Button/Button';
@@ -13,8 +16,12 @@ import { WaypointRow } from './WaypointRow';
 export function WaypointsScreen() {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
-    const waypoints = useAppSelector((state) => state.service.waypoints);
-    const newestFirst = useMemo(() => [...(waypoints ?? [])].reverse(), [waypoints]);
+    const services = useServices();
+    const listNewestFirst = useCallback(
+        async () => (await services.waypoints.listWaypoints()).reverse(),
+        [services],
+    );
+    const waypoints = useAsyncValue(listNewestFirst, useAppSelector(selectWaypointRevision));
     const title = t('waypoints.title');
     const enterCoordinates = () => dispatch(openSheet({ type: 'coordinates' }));
 
@@ -47,7 +54,7 @@ export function WaypointsScreen() {
         <SearchableList
             title={title}
             searchLabel={t('waypoints.search')}
-            items={newestFirst}
+            items={waypoints}
             renderItem={(waypoint) => <WaypointRow waypoint={waypoint} />}
             actions={
                 <>

@@ -3,19 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { getBounds } from '../../geo/bounds';
 import { offsetPosition } from '../../geo/sphere';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useWaypoint } from '../../hooks/useWaypoint';
 import type { Waypoint } from '../../model/waypoint';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useFormatter } from '../../providers/runtime';
 import { getConditionsAt, groupHoursByDay } from '../../services/weather/forecastDays';
-import { useAppSelector } from '../../store/hooks';
-import { selectWaypoint } from '../../store/selectors';
 import { OPEN_METEO_URL } from '../AboutScreen/dataCredits';
 import { AppText } from '../AppText/AppText';
 import { CreditLink } from '../AppText/CreditLink';
 import { RecordTitle } from '../AppText/RecordTitle';
 import { IconButton } from '../Button/IconButton';
 import { Card, Column, Row } from '../Layout/Layout';
-
 import { Notice } from '../Notice/Notice';
 import { HeroPage } from '../Page/HeroPage';
 import { Spinner } from '../ProgressBar/Spinner';
@@ -27,7 +25,7 @@ import { WeatherCharts } from './WeatherCharts';
 const HERO_RADIUS_M = 400;
 
 export function WeatherScreen({ route }: StackScreenProps<'Weather'>) {
-    const waypoint = useAppSelector((state) => selectWaypoint(state, route.params.waypointId));
+    const waypoint = useWaypoint(route.params.waypointId);
     return waypoint && <WaypointWeather waypoint={waypoint} />;
 }
 

@@ -3,6 +3,7 @@ import type { CachedForecast } from '../../model/forecast';
 import type { Waypoint } from '../../model/waypoint';
 import { useServices } from '../../providers/runtime';
 import { useAppSelector } from '../../store/hooks';
+import { selectIsOnline } from '../../store/selectors';
 import { getLookupErrorKey, type LookupErrorKey } from '../../store/thunks/errors';
 
 interface ForecastState {
@@ -14,7 +15,7 @@ interface ForecastState {
 /** Shows the cached forecast at once, and replaces it if a newer one can be fetched. */
 export function useForecast(waypoint: Waypoint): ForecastState & { refreshForecast(): void } {
     const { weather } = useServices();
-    const isOnline = useAppSelector((state) => state.service.isOnline);
+    const isOnline = useAppSelector(selectIsOnline);
     const [state, setState] = useState<ForecastState>({ cached: null, isLoading: true });
     const [refreshCount, setRefreshCount] = useState(0);
 

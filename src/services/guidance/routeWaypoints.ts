@@ -1,4 +1,4 @@
-import { containsPosition } from '../../geo/bounds';
+import type { Bounds } from '../../geo/bounds';
 import type { RouteIndex } from '../../geo/RouteIndex';
 import type { Waypoint } from '../../model/waypoint';
 
@@ -9,15 +9,18 @@ export interface RouteWaypoint {
 
 const MAX_WAYPOINT_OFFSET_M = 60;
 
+/** Contains every waypoint that `listRouteWaypoints` can return. */
+export function getWaypointSearchBounds(index: RouteIndex): Bounds {
+    return index.getBounds(MAX_WAYPOINT_OFFSET_M);
+}
+
 /** Lists the waypoints beside a route in walking order, once for each time it passes them. */
 export function listRouteWaypoints(
     index: RouteIndex,
     waypoints: Waypoint[],
     reversed: boolean,
 ): RouteWaypoint[] {
-    const bounds = index.getBounds(MAX_WAYPOINT_OFFSET_M);
     return waypoints
-        .filter((waypoint) => containsPosition(bounds, waypoint))
         .flatMap((waypoint) =>
             index
                 .findPasses(waypoint, MAX_WAYPOINT_OFFSET_M / 4)

@@ -67,6 +67,7 @@ export class TrackService {
             const missingIds = tracks
                 .filter((track) => track.detail === detail && !outlines.has(detail + track.id))
                 .map((track) => track.id);
+            if (missingIds.length === 0) continue;
             for (const [id, outline] of await selectOutlines(database, missingIds, detail)) {
                 outlines.set(detail + id, outline);
             }

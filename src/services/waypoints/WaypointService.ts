@@ -1,10 +1,13 @@
 import { v4 as createUuid } from 'uuid';
+import type { Bounds } from '../../geo/bounds';
 import { normalizeText } from '../../model/text';
 import { type Waypoint, WAYPOINT_DEFAULTS, type WaypointDraft } from '../../model/waypoint';
 import {
     deleteWaypoint,
     selectWaypoint,
     selectWaypoints,
+    selectWaypointsInBounds,
+    selectWaypointsWithoutElevation,
     upsertWaypoints,
 } from '../../storage/waypoints';
 import type { FeatureContext } from '../context';
@@ -27,6 +30,14 @@ export class WaypointService {
 
     listWaypoints(): Promise<Waypoint[]> {
         return selectWaypoints(this.context.database);
+    }
+
+    listWaypointsInBounds(bounds: Bounds): Promise<Waypoint[]> {
+        return selectWaypointsInBounds(this.context.database, bounds);
+    }
+
+    getWaypoint(id: string): Promise<Waypoint | null> {
+        return selectWaypoint(this.context.database, id);
     }
 
     async createWaypoint(
@@ -73,10 +84,7 @@ export class WaypointService {
     /** Looks up the heights that the waypoints `ids` lack. Rejects if the source does. */
     async fillMissingElevations(ids: string[]): Promise<void> {
         const { database, elevationSource, events } = this.context;
-        const requestedIds = new Set(ids);
-        const requested = (await selectWaypoints(database))
-            .filter((waypoint) => requestedIds.has(waypoint.id) && waypoint.eleSource === 'none')
-            .slice(0, MAX_LOOKUP_COUNT);
+        const requested = await selectWaypointsWithoutElevation(database, ids, MAX_LOOKUP_COUNT);
         if (requested.length === 0) return;
 
         const elevationsM = await elevationSource.fetchElevations(requested);
