@@ -59,6 +59,26 @@ describe.each(LANGUAGES.filter((language) => language !== 'en'))('%s', (language
     });
 });
 
+// Android takes the direction of a line from its first letter.
+test('no Arabic text starts with a name, which may be in Latin letters', () => {
+    expect([...readTexts('ar')].filter(([, text]) => /^{{\w*name}}/i.test(text))).toEqual([]);
+});
+
+test.each(LANGUAGES.filter((language) => language !== 'en'))(
+    'the %s guide quotes only labels that the app shows',
+    (language) => {
+        const texts = readTexts(language);
+        const labels = new Set(texts.values());
+        const quotations = [...texts]
+            // The permissions page also quotes the labels of the system's prompts.
+            .filter(([key]) => /^guide\.topic\.(?!permissions\.step2)/.test(key))
+            .flatMap(([, text]) => [...text.matchAll(/[«„]\s?(.+?)\s?[»“”]/g)])
+            .map(([, quotation]) => quotation);
+        expect(quotations.length).toBeGreaterThan(15);
+        expect(quotations.filter((quotation) => !labels.has(quotation))).toEqual([]);
+    },
+);
+
 // The type checker covers the other direction: a key in the source that is not defined.
 test('every key is used in the source, literally or through a template', () => {
     const paths = readdirSync('src', { recursive: true }).filter((path) =>

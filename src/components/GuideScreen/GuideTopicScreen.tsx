@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StackScreenProps } from '../../navigation/routes';
+import { useFormatter } from '../../providers/runtime';
+import { APPROACH_DISTANCE_M } from '../../services/guidance/offRouteRule';
 import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { Card } from '../Layout/Layout';
@@ -12,6 +14,7 @@ const STEP_KEYS = ['step1', 'step2', 'step3', 'step4'] as const;
 
 export function GuideTopicScreen({ route }: StackScreenProps<'GuideTopic'>) {
     const { t } = useTranslation();
+    const approachDistance = useFormatter().formatDistance(APPROACH_DISTANCE_M).text;
     const { topic } = route.params;
     return (
         <Page isStacked title={t(`guide.topic.${topic}.title`)}>
@@ -20,7 +23,9 @@ export function GuideTopicScreen({ route }: StackScreenProps<'GuideTopic'>) {
                     <View style={styles.stepIcon}>
                         <Icon name={GUIDE_TOPICS[topic].stepIcons[index]} size={22} color="white" />
                     </View>
-                    <AppText fill>{t(`guide.topic.${topic}.${stepKey}`)}</AppText>
+                    <AppText fill>
+                        {t(`guide.topic.${topic}.${stepKey}`, { approachDistance })}
+                    </AppText>
                 </Card>
             ))}
         </Page>

@@ -18,7 +18,7 @@ export const INITIAL_OFF_ROUTE_STATE: OffRouteState = {
     isMuted: false,
 };
 
-const APPROACH_DISTANCE_M = 1000;
+export const APPROACH_DISTANCE_M = 1000;
 const OFF_FIX_COUNT = 3;
 const ALERT_INTERVAL_MS = 60_000;
 
