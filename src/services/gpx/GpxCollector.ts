@@ -26,9 +26,13 @@ export class GpxCollector implements XmlHandler {
 
     handleElement(path: string[], attributes: Record<string, string> | undefined): void {
         const depth = path.length;
-        if (this.point && depth > this.pointDepth) return;
-        this.point = null;
         const name = path[depth - 1];
+        if (this.point && depth > this.pointDepth) {
+            // Garmin stores the calculated path to the next route point as `gpxx:rpt` extensions.
+            if (name === 'rpt' && path[2] === 'rtept') this.addPoint(attributes);
+            return;
+        }
+        this.point = null;
 
         if (depth === 1 && name !== 'gpx') throw new GpxError({ reason: 'notGpx' });
         if (depth === 2) this.startFeature(name);
@@ -37,11 +41,8 @@ export class GpxCollector implements XmlHandler {
         if (name === 'trkseg') {
             this.segment = (this.feature.points.at(-1)?.segment ?? -1) + 1;
         } else if (name === 'trkpt' || name === 'rtept' || (name === 'wpt' && depth === 2)) {
-            const { lat, lon } = parsePosition(attributes);
-            this.usesDecimalCommas ||= attributes?.lat?.includes(',') === true;
-            this.point = { segment: this.segment, lat, lon, eleM: null, timeMs: null };
+            this.point = this.addPoint(attributes);
             this.pointDepth = depth;
-            this.feature.points.push(this.point);
         }
     }
 
@@ -64,6 +65,14 @@ export class GpxCollector implements XmlHandler {
             // CDATA sections and inline elements split the text into several events.
             feature.fields.set(key, previousText + text);
         }
+    }
+
+    private addPoint(attributes: Record<string, string> | undefined): TrackPoint {
+        const { lat, lon } = parsePosition(attributes);
+        this.usesDecimalCommas ||= attributes?.lat?.includes(',') === true;
+        const point = { segment: this.segment, lat, lon, eleM: null, timeMs: null };
+        this.feature?.points.push(point);
+        return point;
     }
 
     private startFeature(name: string): void {

@@ -147,3 +147,20 @@ test.each([
     );
     expect(tracks[0].points[0].eleM).toBe(expectedM);
 });
+
+test('a Garmin route follows its calculated path between the route points', async () => {
+    const { tracks } = await readFile(
+        wrapInGpx(`<rte>
+        <rtept lat="1" lon="8"><extensions><gpxx:RoutePointExtension>
+            <gpxx:rpt lat="2" lon="8"><gpxx:Subclass>0600</gpxx:Subclass></gpxx:rpt>
+            <gpxx:rpt lat="3" lon="8"/>
+        </gpxx:RoutePointExtension></extensions><ele>900</ele></rtept>
+        <rtept lat="4" lon="8"><ele>950</ele></rtept></rte>`),
+    );
+    expect(tracks[0].points).toMatchObject([
+        { lat: 1, eleM: 900 },
+        { lat: 2, eleM: null },
+        { lat: 3, eleM: null },
+        { lat: 4, eleM: 950 },
+    ]);
+});
