@@ -27,6 +27,10 @@ export function toLatLon({ lat, lon }: LatLon): LatLon {
     return { lat, lon };
 }
 
+export function isSamePosition(first: LatLon, second: LatLon): boolean {
+    return first.lat === second.lat && first.lon === second.lon;
+}
+
 export function isValidPosition({ lat, lon }: LatLon): boolean {
     return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 }

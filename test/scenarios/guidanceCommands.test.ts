@@ -114,6 +114,17 @@ describe('following', () => {
         });
     });
 
+    const HUT = { name: 'Hut', subjectId: null, ...toPosition([900, 0]) };
+    test.each([
+        ['stop', () => hiker.hike.replaceGuidance(null)],
+        ['go-to', () => hiker.services.guidanceLauncher.navigateToTarget(HUT)],
+    ])('undo after a repeated %s restores the track', async (_command, runCommand) => {
+        await runCommand();
+        await runCommand();
+        await hiker.hike.undoGuidanceReplacement();
+        expect(getStatus()).toMatchObject({ subjectId: trackId });
+    });
+
     test('deleting the track stops guidance beyond undo', async () => {
         await hiker.services.tracks.deleteTrack(trackId);
         await hiker.hike.undoGuidanceReplacement();

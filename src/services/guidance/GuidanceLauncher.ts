@@ -1,6 +1,6 @@
 import { Route } from '../../geo/Route';
 import { RouteIndex } from '../../geo/RouteIndex';
-import type { LatLon } from '../../geo/sphere';
+import { isSamePosition, type LatLon } from '../../geo/sphere';
 import { selectTrackPoints } from '../../storage/trackPoints';
 import { selectTrack } from '../../storage/tracks';
 import type { CoreContext } from '../context';
@@ -35,8 +35,9 @@ export class GuidanceLauncher {
     async followTrack(trackId: string, reversed: boolean): Promise<boolean> {
         const track = await selectTrack(this.context.database, trackId);
         if (!track || track.pointCount < 2) return false;
-        const route = Route.fromPoints(await selectTrackPoints(this.context.database, trackId));
-        await this.followRoute(route, {
+        const loadRoute = async () =>
+            Route.fromPoints(await selectTrackPoints(this.context.database, trackId));
+        await this.followRoute(loadRoute, {
             mode: 'follow',
             name: track.name,
             subjectId: trackId,
@@ -45,7 +46,15 @@ export class GuidanceLauncher {
         return true;
     }
 
+    /** A go-to that is already running continues, so that Undo still restores what it replaced. */
     navigateToTarget(target: GuidanceTarget): Promise<void> {
+        const { status } = this.hike.guide;
+        const isRunning =
+            status?.mode === 'direct' &&
+            status.subjectId === target.subjectId &&
+            status.state !== 'arrived' &&
+            isSamePosition(status.target, target);
+        if (isRunning) return this.hike.setPaused(false);
         return this.hike.replaceGuidance(
             TargetGuidance.create(target, this.context.clock.getTimeMs()),
         );
@@ -79,7 +88,7 @@ export class GuidanceLauncher {
             subjectId: trackId,
         };
         return mode === 'retrace'
-            ? this.followRoute(route, { ...subject, mode, reversed: true })
+            ? this.followRoute(async () => route, { ...subject, mode, reversed: true })
             : this.navigateToTarget({ ...subject, ...route.getPoint(0) });
     }
 
@@ -87,7 +96,10 @@ export class GuidanceLauncher {
      * Guidance that is already running keeps its route and progress. A recording that has grown
      * during a retrace would otherwise lead back to the turning point first.
      */
-    private async followRoute(route: Route, options: RouteOptions): Promise<void> {
+    private async followRoute(
+        loadRoute: () => Promise<Route>,
+        options: RouteOptions,
+    ): Promise<void> {
         const { hike } = this;
         const { status } = hike.guide;
         const isRunning =
@@ -96,7 +108,7 @@ export class GuidanceLauncher {
             status.state !== 'arrived';
         if (!isRunning) {
             return hike.replaceGuidance(
-                RouteGuidance.create(route, options, this.context.clock.getTimeMs()),
+                RouteGuidance.create(await loadRoute(), options, this.context.clock.getTimeMs()),
             );
         }
         if (status.reversed !== options.reversed) await hike.reverseGuidance();

@@ -47,10 +47,11 @@ export class Guide {
     }
 
     /** Starts `guidance`, or stops when it is null. `undoReplacement` reverts this. */
-    replaceGuidance(guidance: Guidance | null): Promise<void> {
+    async replaceGuidance(guidance: Guidance | null): Promise<void> {
+        if (guidance === this.current) return;
         this.previous = this.current?.session.hasArrived ? null : this.current;
         this.current = guidance;
-        return this.flushSession();
+        await this.flushSession();
     }
 
     async undoReplacement(): Promise<void> {

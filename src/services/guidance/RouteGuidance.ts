@@ -5,7 +5,7 @@ import { estimateWalkingTimeS } from '../../geo/walkingTime';
 import type { Fix } from '../../ports/location';
 import { detectRest } from '../location/restDetector';
 import { admitFix, createCommonSession, type RouteSession } from './guidanceSession';
-import type { RouteGuidanceStatus } from './guidanceStatus';
+import { pickCommonStatus, type RouteGuidanceStatus } from './guidanceStatus';
 import {
     applyMeasurement,
     INITIAL_OFF_ROUTE_STATE,
@@ -86,20 +86,14 @@ export class RouteGuidance {
 
     getStatus(): RouteGuidanceStatus {
         const { route, session } = this;
-        const { id, name, subjectId, mode, isPaused, lastFixAtMs, reversed, progress, nearest } =
-            session;
+        const { mode, reversed, progress, nearest } = session;
         const remainingM = route.lengthM - progress.progressM;
         const climb = route.getClimb(
             route.orientDistance(progress.progressM, reversed),
             route.orientDistance(route.lengthM, reversed),
         );
         return {
-            id,
-            name,
-            subjectId,
             mode,
-            isPaused,
-            lastFixAtMs,
             reversed,
             state: this.getState(),
             progressM: progress.progressM,
@@ -110,6 +104,7 @@ export class RouteGuidance {
             nearestPoint: nearest,
             isMuted: session.offRoute.isMuted,
             isWrongWay: isWrongWay(progress),
+            ...pickCommonStatus(session),
         };
     }
 

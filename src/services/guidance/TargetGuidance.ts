@@ -1,8 +1,7 @@
 import { getBearingDeg, getDistanceM, type LatLon, toLatLon } from '../../geo/sphere';
 import type { Fix } from '../../ports/location';
-
 import { admitFix, createCommonSession, type TargetSession } from './guidanceSession';
-import type { TargetGuidanceStatus } from './guidanceStatus';
+import { pickCommonStatus, type TargetGuidanceStatus } from './guidanceStatus';
 
 export interface GuidanceTarget extends LatLon {
     name: string;
@@ -33,18 +32,14 @@ export class TargetGuidance {
     }
 
     getStatus(): TargetGuidanceStatus {
-        const { id, name, subjectId, mode, isPaused, lastFixAtMs, target, position } = this.session;
+        const { mode, target, position } = this.session;
         return {
-            id,
-            name,
-            subjectId,
             mode,
-            isPaused,
-            lastFixAtMs,
             target,
             state: this.session.hasArrived ? 'arrived' : 'onRoute',
             remainingM: position && getDistanceM(position, target),
             bearingDeg: position && getBearingDeg(position, target),
+            ...pickCommonStatus(this.session),
         };
     }
 }

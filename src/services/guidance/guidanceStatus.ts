@@ -1,4 +1,5 @@
 import type { LatLon } from '../../geo/sphere';
+import type { GuidanceSession } from './guidanceSession';
 
 interface CommonStatus {
     /** Identifies one run of guidance. */
@@ -35,6 +36,16 @@ export interface TargetGuidanceStatus extends CommonStatus {
 }
 
 export type GuidanceStatus = RouteGuidanceStatus | TargetGuidanceStatus;
+
+export function pickCommonStatus({
+    id,
+    name,
+    subjectId,
+    isPaused,
+    lastFixAtMs,
+}: GuidanceSession): Omit<CommonStatus, 'state'> {
+    return { id, name, subjectId, isPaused, lastFixAtMs };
+}
 
 export function isGuidanceActive(status: GuidanceStatus | null): boolean {
     return status !== null && !status.isPaused && status.state !== 'arrived';

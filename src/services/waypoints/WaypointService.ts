@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import type { Bounds } from '../../geo/bounds';
+import { isSamePosition } from '../../geo/sphere';
 import { normalizeText } from '../../model/text';
 import { type Waypoint, WAYPOINT_DEFAULTS, type WaypointDraft } from '../../model/waypoint';
 import {
@@ -94,7 +95,7 @@ export class WaypointService {
                 const current = await selectWaypoint(sql, id);
                 const eleM = elevationsM[index];
                 const isUnchanged =
-                    current?.eleSource === 'none' && current.lat === lat && current.lon === lon;
+                    current?.eleSource === 'none' && isSamePosition(current, { lat, lon });
                 if (isUnchanged && eleM !== null)
                     await upsertWaypoints(sql, [{ ...current, eleM, eleSource: 'dem' }]);
             }
@@ -111,7 +112,7 @@ function applyChanges(waypoint: Waypoint, { eleM, ...changes }: WaypointChanges)
         note: normalizeText(merged.note),
     };
     if (typeof eleM === 'number') return { ...updated, eleM, eleSource: 'manual' };
-    const hasMoved = updated.lat !== waypoint.lat || updated.lon !== waypoint.lon;
+    const hasMoved = !isSamePosition(updated, waypoint);
     const needsLookup = eleM === null || (hasMoved && waypoint.eleSource === 'dem');
     return needsLookup ? { ...updated, eleM: null, eleSource: 'none' } : updated;
 }
