@@ -10,6 +10,7 @@ export function BrowserSlider(props: SliderProps) {
             onPointerDown={() => window.dispatchEvent(new Event('resize'))}
             inverted={useIsRightToLeft()}
             aria-valuenow={props.value}
+            aria-valuetext={props.accessibilityValue?.text}
             aria-valuemin={props.minimumValue}
             aria-valuemax={props.maximumValue}
         />

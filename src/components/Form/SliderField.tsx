@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useViewPorts } from '../../providers/runtime';
 import { useColors } from '../../theme/useColors';
 import { AppText } from '../AppText/AppText';
@@ -21,11 +21,22 @@ export function SliderField({ label, value, range, step, formatValue, isLive, on
     const styles = useStyles();
     const colors = useColors();
     const [draggedValue, setDraggedValue] = useState<number | null>(null);
+    // A ref, because the start and the first change of a drag can arrive before the next render.
+    const isDraggingRef = useRef(false);
     const displayedValue = draggedValue ?? value;
 
     const commitValue = (finalValue: number) => {
         setDraggedValue(null);
         onCommit(Math.round(finalValue));
+    };
+    const changeValue = (nextValue: number) => {
+        // A screen reader changes the value without starting or completing a drag.
+        if (isLive || !isDraggingRef.current) commitValue(nextValue);
+        else setDraggedValue(nextValue);
+    };
+    const finishDrag = (finalValue: number) => {
+        isDraggingRef.current = false;
+        commitValue(finalValue);
     };
     return (
         <Column>
@@ -35,7 +46,7 @@ export function SliderField({ label, value, range, step, formatValue, isLive, on
             </Row>
             <Slider
                 accessibilityLabel={label}
-                aria-valuetext={formatValue(displayedValue)}
+                accessibilityValue={{ text: formatValue(displayedValue) }}
                 value={value}
                 minimumValue={range.min}
                 maximumValue={range.max}
@@ -44,10 +55,9 @@ export function SliderField({ label, value, range, step, formatValue, isLive, on
                 minimumTrackTintColor={colors.chart}
                 maximumTrackTintColor={colors.border}
                 thumbTintColor={colors.primary}
-                onSlidingStart={setDraggedValue}
-                // A screen reader changes the value without starting or completing a drag.
-                onValueChange={isLive || draggedValue === null ? commitValue : setDraggedValue}
-                onSlidingComplete={commitValue}
+                onSlidingStart={() => (isDraggingRef.current = true)}
+                onValueChange={changeValue}
+                onSlidingComplete={finishDrag}
                 style={styles.slider}
             />
         </Column>
