@@ -19,6 +19,6 @@ export function useDeleteConfirmation() {
         });
         if (!isConfirmed) return;
         dispatch(closeSheet());
-        runAction(deleteRecord);
+        await runAction(deleteRecord);
     };
 }

@@ -10,7 +10,7 @@ const SAME_AS_ENGLISH = {
     pl: /^(Offline|Menu|Symbol|Parking)$/,
     ar: /^$/,
 };
-const LANGUAGE_NEUTRAL_KEY = /^(unit\.|compass\.point\.|common\.appName$)/;
+const LANGUAGE_NEUTRAL_KEY = /^(unit\.|compass\.point\.|common\.appName$|weather\.hourlyUvIndex$)/;
 
 function flattenEntries(node, prefix = '') {
     return Object.entries(node).flatMap(([key, value]) =>

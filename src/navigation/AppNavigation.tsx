@@ -24,6 +24,7 @@ export function AppNavigation() {
     const [isMapInFront, setIsMapInFront] = useState(true);
     const mapRequestCount = useAppSelector((state) => state.ui.mapRequestCount);
     const sheet = useAppSelector((state) => state.ui.sheet);
+    const hasOperationDialog = useAppSelector((state) => state.service.operation !== null);
 
     useEffect(() => {
         if (isReady && mapRequestCount > 0)
@@ -39,7 +40,7 @@ export function AppNavigation() {
             onReady={() => setIsReady(true)}
             onStateChange={() => setIsMapInFront(navigationRef.getCurrentRoute()?.name === 'Map')}
         >
-            <Column fill aria-hidden={sheet !== null} collapsable={false}>
+            <Column fill aria-hidden={sheet !== null || hasOperationDialog} collapsable={false}>
                 <RootStack />
             </Column>
             {sheet && <SheetHost sheet={sheet} />}

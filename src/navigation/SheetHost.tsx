@@ -1,4 +1,5 @@
 import { AlertsSheet } from '../components/AlertSettings/AlertsSheet';
+import { RestoreSheet } from '../components/BackupScreen/RestoreSheet';
 import { RestoreSummarySheet } from '../components/BackupScreen/RestoreSummarySheet';
 import { DistantRecordingSheet } from '../components/GuidanceStrip/DistantRecordingSheet';
 import { ImportSummarySheet } from '../components/ImportSummary/ImportSummarySheet';
@@ -51,6 +52,8 @@ export function SheetHost({ sheet }: { sheet: SheetState }) {
             return <PinSheet {...sheet} />;
         case 'importSummary':
             return <ImportSummarySheet {...sheet} />;
+        case 'restore':
+            return <RestoreSheet {...sheet} />;
         case 'restoreSummary':
             return <RestoreSummarySheet {...sheet} />;
     }

@@ -29,15 +29,17 @@ export function useIsRightToLeft(): boolean {
 
 export function useFormatter(): Formatter {
     const { localizer } = useServices();
-    // The localizer replaces its formatter before the store hears of a settings change.
+    // The localizer replaces its formatter before the store receives `settingsChanged`.
     return useAppSelector(() => localizer.formatter);
 }
 
 /** Returns a function that runs a service call and shows its failure to the user. */
-export function useRunAction(): (action: (services: Services) => Promise<unknown>) => void {
+export function useRunAction(): (
+    action: (services: Services) => Promise<unknown>,
+) => Promise<unknown> {
     const services = useServices();
     return useMemo(
-        () => (action) => void runIsolated(services.events, () => action(services)),
+        () => (action) => runIsolated(services.events, () => action(services)),
         [services],
     );
 }

@@ -22,7 +22,6 @@ export type EventPayloads = {
     regionsChanged: OfflineRegion[];
     operationChanged: OperationStatus | null;
     tileStored: string;
-
     tileRequestRefused: MapStyle;
     /** A failure in work that no caller awaits. */
     backgroundError: unknown;

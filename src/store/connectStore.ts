@@ -7,17 +7,12 @@ import { resumePendingIntent } from './thunks/locationIntents';
 import { fallBackToDefaultStyle } from './thunks/settings';
 import { resetHikeChoices, setFollowMe, showMap } from './uiSlice';
 
-/** The sheet of an incoming link or file would replace the editor and drop the typed text. */
-function waitUntilEditorIsClosed(store: AppStore): Promise<void> {
+function waitForStateChange(store: AppStore): Promise<void> {
     return new Promise((resolve) => {
-        const resolveIfClosed = () => {
-            const sheetType = store.getState().ui.sheet?.type;
-            if (sheetType === 'newWaypoint' || sheetType === 'editWaypoint') return;
+        const unsubscribe = store.subscribe(() => {
             unsubscribe();
             resolve();
-        };
-        const unsubscribe = store.subscribe(resolveIfClosed);
-        resolveIfClosed();
+        });
     });
 }
 
@@ -74,7 +69,8 @@ export function connectStore(store: AppStore, services: Services): void {
     void network.isOnline().then((isOnline) => updateState({ isOnline }));
     push.subscribeToTaps(() => dispatch(showMap()));
     links.subscribeToIncoming(async (content) => {
-        await waitUntilEditorIsClosed(store);
+        // The sheet for the content would replace the open one and drop its input.
+        while (getState().ui.hasUnsavedInput) await waitForStateChange(store);
         await dispatch(receiveContent(content));
     });
 }

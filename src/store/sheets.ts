@@ -1,4 +1,5 @@
 import type { LatLon } from '../geo/sphere';
+import type { BackupArchive } from '../services/backup/BackupArchive';
 import type { RestoreSummary } from '../services/backup/RestoreService';
 import type { ImportSummary } from '../services/gpx/ImportService';
 import type { GuidanceTarget } from '../services/guidance/TargetGuidance';
@@ -28,7 +29,8 @@ export type SheetState =
     | { type: 'distantRecording'; mode: ReturnMode; trackName: string; distanceM: number | null }
     | { type: 'track' | 'renameTrack'; trackId: string }
     | { type: 'waypoint' | 'editWaypoint'; waypointId: string }
-    | { type: 'newWaypoint'; position: LatLon; name: string }
+    | { type: 'newWaypoint'; position: LatLon; name: string; isPositionTyped?: boolean }
     | { type: 'pin'; location: SharedLocation }
     | { type: 'importSummary'; summary: ImportSummary }
+    | { type: 'restore'; archive: BackupArchive }
     | { type: 'restoreSummary'; summary: RestoreSummary };

@@ -9,11 +9,16 @@ export type DismissibleNotice = 'foregroundOnly' | 'wrongWay' | 'lowDetail';
 
 interface Toast {
     message: string;
+    durationMs?: number;
     canUndoGuidance?: boolean;
 }
 
 interface UiState {
     sheet: SheetState | null;
+    /** The open sheet, which a screen may hold in its own state, has input that is not saved. */
+    hasUnsavedInput: boolean;
+    /** The name typed for the running recording; it outlives the save sheet. */
+    recordingName: { trackId: string; name: string } | null;
     toast: Toast | null;
     /** Increases each time the map tab is to be brought to the front. */
     mapRequestCount: number;
@@ -28,6 +33,8 @@ interface UiState {
 
 const initialState: UiState = {
     sheet: null,
+    hasUnsavedInput: false,
+    recordingName: null,
     toast: null,
     mapRequestCount: 0,
     mapFocus: null,
@@ -47,6 +54,12 @@ export const uiSlice = createSlice({
         },
         closeSheet(state) {
             state.sheet = null;
+        },
+        setHasUnsavedInput(state, { payload }: PayloadAction<boolean>) {
+            state.hasUnsavedInput = payload;
+        },
+        setRecordingName(state, { payload }: PayloadAction<UiState['recordingName']>) {
+            state.recordingName = payload;
         },
         showToast(state, { payload }: PayloadAction<Toast>) {
             state.toast = payload;
@@ -88,6 +101,8 @@ export const uiSlice = createSlice({
 export const {
     openSheet,
     closeSheet,
+    setHasUnsavedInput,
+    setRecordingName,
     showToast,
     hideToast,
     showMap,

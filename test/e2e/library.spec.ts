@@ -82,6 +82,16 @@ test('first launch restores a backup and asks before it downloads the regions', 
     await expect(app.getText('regions.state.complete')).toBeVisible();
 });
 
+test('a backup that is imported as a GPX file is offered for restoring', async ({ app }) => {
+    await app.startEmpty();
+    await app.openTab('tabs.tracks');
+    await app.chooseFiles('import.title', {
+        'backup.zip': readFileSync('test/fixtures/format-1/backup.zip'),
+    });
+    await app.tapRow('backup.mergeHint');
+    await expect(app.sheet).toContainText(/Tracks added[1-9]/);
+});
+
 test('a renamed track is found by search and exported under its name', async ({ app }) => {
     await app.startWithSample();
     await app.openTab('tabs.tracks');

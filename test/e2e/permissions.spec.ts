@@ -12,15 +12,25 @@ async function changeSystemSetting(app, name) {
     await app.tapSystemButton('Back to Tarnway');
 }
 
-test('after two refusals, the system settings lead on to the tapped recording', async ({ app }) => {
+test('after two refusals, the system settings continue the requested recording', async ({
+    app,
+}) => {
     await app.tap('recording.record');
     await answerPrompt(app, 'Don’t allow');
     await expect(app.getText('permission.title.denied')).toBeVisible();
     await answerPrompt(app, 'Don’t allow');
+    await expect(app.getText('permission.title.blocked')).toBeVisible();
     await app.tap('permission.remedy.appSettings');
     await changeSystemSetting(app, 'Location permission');
     await app.tap('common.done');
     await expect(app.statsBar).toContainText(/Recording.*Waiting for GPS/);
+});
+
+test('the first refusal already links to the system settings', async ({ app }) => {
+    await app.tap('map.followMe');
+    await answerPrompt(app, 'Don’t allow');
+    await app.tap('permission.remedy.appSettings');
+    await expect(app.page.getByRole('checkbox', { name: 'Location permission' })).toBeVisible();
 });
 
 test('an approximate position does not start a recording', async ({ app }) => {

@@ -114,7 +114,7 @@ test.describe('on a US phone', () => {
         const days = app.page.locator('[aria-expanded]');
         await expect(days).toHaveCount(7);
         await days.last().click();
-        await expect(app.page.getByRole('group', { name: /^\d+:00\s[AP]M,/ })).toHaveCount(24);
+        await expect(app.page.getByRole('group', { name: /^\d+:00\s[AP]M$/ })).toHaveCount(24);
 
         await app.tap('common.back');
         await app.openTab('settings.title');
@@ -123,7 +123,9 @@ test.describe('on a US phone', () => {
         await openSummitWeather(app);
         await days.last().click();
         await expect(
-            app.page.getByRole('group', { name: /^23:00, (Klar|Heiter|Teils bewölkt)/ }),
+            app.page
+                .getByRole('group', { name: '23:00' })
+                .getByRole('img', { name: /^(Klar|Heiter|Teils bewölkt)/ }),
         ).toBeAttached();
         for (const name of ['Luftdruck', 'Luftfeuchte'])
             await expect(app.page.getByRole('img', { name })).toBeVisible();

@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '../e2e/support/fixtures';
+import { expect, test } from './fixtures';
 
 const ANIMATION_MS = 500;
 

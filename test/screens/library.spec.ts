@@ -1,4 +1,4 @@
-import { expect, test } from '../e2e/support/fixtures';
+import { expect, test } from './fixtures';
 import { HUT_APPROACH_GPX, TRUNCATED_GPX, VALLEY_ROUTE_GPX } from '../support/gpxFiles';
 import { captureScreen } from './captureScreen';
 
@@ -81,7 +81,10 @@ test('waypoints, weather and compass', async ({ app }) => {
     await app.tap('compass.title');
     await captureScreen(app, 'waypoints-08-compass');
     await app.updatePhone({ compass: 'disturbed', headingDeg: 20 });
-    await captureScreen(app, 'waypoints-09-compass-calibrate');
+    await app.callSimulator('updateState', { signal: 'lost' });
+    await app.advanceTime(120);
+    await expect(app.getText('signal.stale', { age: `2 ${app.t('unit.min')}` })).toBeVisible();
+    await captureScreen(app, 'waypoints-09-compass-warnings');
     await app.openLink('geo:45.4641,14.0205?z=15');
     await captureScreen(app, 'waypoints-10-pin');
     await app.closeSheet();

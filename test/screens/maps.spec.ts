@@ -1,4 +1,4 @@
-import { expect, test } from '../e2e/support/fixtures';
+import { expect, test } from './fixtures';
 import { captureScreen } from './captureScreen';
 
 test('styles and offline areas', async ({ app }) => {
@@ -28,6 +28,15 @@ test('styles and offline areas', async ({ app }) => {
     await app.tap('common.retry');
     await expect(app.getText('regions.state.complete')).toBeVisible({ timeout: 120_000 });
     await captureScreen(app, 'maps-07-complete');
+});
+
+test('an area with too many tiles', async ({ app }) => {
+    await app.startEmpty({});
+    await app.map.jumpTo({ lat: 47, lon: 10, zoom: 5 });
+    await app.openTab('tabs.offline');
+    await app.tap('regions.add');
+    await expect(app.page.getByRole('alert')).toBeVisible();
+    await captureScreen(app, 'maps-08-too-large');
 });
 
 test('menu, tools and planner', async ({ app }) => {

@@ -1,5 +1,5 @@
 import { ALL_PERMISSIONS } from '../../dev/standIns/SimulatedPhone';
-import { expect, test } from '../e2e/support/fixtures';
+import { expect, test } from './fixtures';
 import { captureScreen } from './captureScreen';
 
 const TOMORROW_MORNING_MS = new Date().setUTCHours(24 + 8, 0, 0, 0);

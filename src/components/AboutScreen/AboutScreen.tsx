@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import { APP_VERSION } from '../../model/appVersion';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useServices } from '../../providers/runtime';
@@ -7,7 +8,7 @@ import {
     type ProviderId,
     TILE_PROVIDERS,
 } from '../../services/tiles/tileProviders';
-import { AppText, isolateLeftToRight } from '../AppText/AppText';
+import { AppText } from '../AppText/AppText';
 import { EmptyState } from '../EmptyState/EmptyState';
 import { LinkRow, ListRow } from '../ListRow/ListRow';
 import { Page } from '../Page/Page';

@@ -1,7 +1,8 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncValue } from '../../hooks/useAsyncValue';
-import { AppText, isolateLeftToRight } from '../AppText/AppText';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
+import { AppText } from '../AppText/AppText';
 import { Card } from '../Layout/Layout';
 import { ListRow } from '../ListRow/ListRow';
 import { Page } from '../Page/Page';

@@ -34,7 +34,6 @@ export function AppRoot({ services, store, viewPorts }: Props) {
                         >
                             <ConfirmationHost>
                                 <AppNavigation />
-
                                 <OperationDialog />
                             </ConfirmationHost>
                         </ErrorBoundary>

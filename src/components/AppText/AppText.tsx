@@ -36,15 +36,10 @@ export function AppText({
                 { color: colors[color] },
                 centered && styles.centered,
                 fill && styles.fill,
-                // On iOS a fixed line height never fits its rounded frame, and the text shrinks away.
+                // iOS rounds the frame below a fixed line height and then minimizes the font size.
                 textProps.adjustsFontSizeToFit && { lineHeight: undefined },
                 style,
             ]}
         />
     );
-}
-
-/** Keeps coordinates and signed numbers in order inside right-to-left text. */
-export function isolateLeftToRight(text: string): string {
-    return `\u2066${text}\u2069`;
 }

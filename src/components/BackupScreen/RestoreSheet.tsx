@@ -3,30 +3,26 @@ import { useConfirmation } from '../../providers/confirmation';
 import { useFormatter } from '../../providers/runtime';
 import type { BackupArchive } from '../../services/backup/BackupArchive';
 import type { RestoreMode } from '../../services/backup/RestoreService';
-import { useAppDispatch } from '../../store/hooks';
-import { restoreBackup } from '../../store/thunks/files';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { restoreBackup } from '../../store/thunks/backup';
+import { closeSheet } from '../../store/uiSlice';
 import { Button } from '../Button/Button';
 import { FigureGrid } from '../FigureGrid/FigureGrid';
 import { Divider } from '../Layout/Layout';
 import { ListRow } from '../ListRow/ListRow';
 import { Sheet } from '../Sheet/Sheet';
 
-interface Props {
-    archive: BackupArchive;
-    /** There is nothing to merge with or to lose, so no choice is offered. */
-    isNewPhone: boolean;
-    onClose(): void;
-}
-
-export function RestoreSheet({ archive, isNewPhone, onClose }: Props) {
+export function RestoreSheet({ archive }: { archive: BackupArchive }) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const formatter = useFormatter();
     const requestConfirmation = useConfirmation();
+    // Before onboarding there is nothing to merge with or to lose, so no choice is offered.
+    const isNewPhone = useAppSelector((state) => !state.service.isOnboarded);
 
     const startRestore = (mode: RestoreMode) => {
-        onClose();
-        void dispatch(restoreBackup(archive, mode));
+        dispatch(closeSheet());
+        return dispatch(restoreBackup(archive, mode));
     };
     const confirmReplace = async () => {
         const request = {
@@ -34,12 +30,11 @@ export function RestoreSheet({ archive, isNewPhone, onClose }: Props) {
             body: t('backup.replaceBody'),
             confirmLabel: t('backup.replace'),
         };
-        if (await requestConfirmation(request)) startRestore('replace');
+        if (await requestConfirmation(request)) await startRestore('replace');
     };
     return (
         <Sheet
             title={t('backup.archiveTitle', { date: formatter.formatDate(archive.date, 'long') })}
-            onClose={onClose}
         >
             <FigureGrid
                 figures={[

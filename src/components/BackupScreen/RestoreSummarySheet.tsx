@@ -3,7 +3,7 @@ import { useFormatter } from '../../providers/runtime';
 import type { RestoreSummary } from '../../services/backup/RestoreService';
 import { estimateRegionBytes } from '../../services/regions/regionDefinitions';
 import { useAppDispatch } from '../../store/hooks';
-import { finishRestore } from '../../store/thunks/files';
+import { finishRestore } from '../../store/thunks/backup';
 import { Button } from '../Button/Button';
 import { ImportCountList } from '../ImportSummary/ImportCountList';
 import { Notice } from '../Notice/Notice';

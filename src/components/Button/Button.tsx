@@ -1,4 +1,5 @@
 import { Button as ElementsButton } from '@rneui/themed';
+import { useGuardedPress } from '../../hooks/useGuardedPress';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { DISABLED_STYLE, RADIUS } from '../../theme/metrics';
 import { useColors } from '../../theme/useColors';
@@ -9,7 +10,8 @@ import { styles } from './style';
 
 interface Props {
     label: string;
-    onPress(): void;
+    /** Further presses are ignored while a returned promise is pending. */
+    onPress(): unknown;
     icon?: IconName;
     variant?: ButtonVariant;
     compact?: boolean;
@@ -30,6 +32,7 @@ export function Button({
     loading,
 }: Props) {
     const colors = useColors();
+    const handlePress = useGuardedPress(onPress);
     // Without their icons, a row of compact buttons still fits a narrow screen.
     const showsIcon = !useIsNarrowScreen() || !compact;
     const { background, foreground } = BUTTON_VARIANTS[variant];
@@ -37,7 +40,7 @@ export function Button({
     return (
         <ElementsButton
             aria-label={label}
-            onPress={() => onPress()}
+            onPress={handlePress}
             disabled={disabled}
             loading={loading}
             loadingProps={{ color: colors[foreground], 'aria-label': label }}

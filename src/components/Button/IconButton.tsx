@@ -9,7 +9,7 @@ interface Props {
     /** The accessible name. */
     label: string;
     icon: IconName;
-    onPress(): void;
+    onPress(): unknown;
     variant?: ButtonVariant;
     /** Casts a shadow, for use over the map. */
     floating?: boolean;
@@ -31,7 +31,7 @@ export function IconButton({
     return (
         <Touchable
             aria-label={label}
-            onPress={() => onPress()}
+            onPress={onPress}
             disabled={disabled}
             style={[
                 styles.iconButton,

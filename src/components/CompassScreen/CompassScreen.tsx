@@ -6,10 +6,12 @@ import { useAppSelector } from '../../store/hooks';
 import { selectGuidance } from '../../store/selectors';
 import { AppText } from '../AppText/AppText';
 import { FigureGrid, MISSING_VALUE } from '../FigureGrid/FigureGrid';
-import { Column } from '../Layout/Layout';
+import { useGuidanceWarning } from '../GuidanceStrip/useGuidanceWarning';
+import { Column, Row } from '../Layout/Layout';
 import { Notice } from '../Notice/Notice';
 import { Page } from '../Page/Page';
 import { Section } from '../Page/Section';
+import { StatusPill } from '../StatusPill/StatusPill';
 import { CompassDial } from './CompassDial';
 import { styles } from './style';
 
@@ -51,17 +53,20 @@ export function CompassScreen() {
     );
 }
 
-function TargetSection({
-    guidance: { name, state, bearingDeg, remainingM },
-}: {
-    guidance: TargetGuidanceStatus;
-}) {
+function TargetSection({ guidance }: { guidance: TargetGuidanceStatus }) {
     const { t } = useTranslation();
     const formatter = useFormatter();
+    const warning = useGuidanceWarning(guidance);
+    const { name, state, bearingDeg, remainingM } = guidance;
     return (
         <Section title={name}>
+            {state !== 'arrived' && warning && (
+                <Row>
+                    <StatusPill {...warning} />
+                </Row>
+            )}
             {state === 'arrived' ? (
-                <AppText role="alert" variant="heading" color="success">
+                <AppText variant="heading" color="success">
                     {t('notification.title.arrival')}
                 </AppText>
             ) : (

@@ -16,7 +16,13 @@ interface Props {
 export function Dialog({ title, onCancel, children }: Props) {
     useBackButton(onCancel);
     return (
-        <View role="alertdialog" aria-modal aria-label={title} style={styles.overlay}>
+        <View
+            role="alertdialog"
+            aria-modal
+            accessibilityViewIsModal
+            aria-label={title}
+            style={styles.overlay}
+        >
             <BlurView intensity={15} tint="dark" style={styles.blur} />
             <Card style={styles.card}>
                 <AppText variant="heading" numberOfLines={4}>

@@ -8,7 +8,7 @@ import { useStyles } from './style';
 interface Props {
     title: string;
     body: string;
-    /** The buttons that lead on. */
+    /** The action buttons. */
     children?: ReactNode;
 }
 

@@ -2,8 +2,10 @@ import { useContext } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useIsRightToLeft, useViewPorts } from '../../providers/runtime';
 import { useColors } from '../../theme/useColors';
+import { AlertText } from '../AppText/AlertText';
 import { AppText, MAX_FONT_SCALE } from '../AppText/AppText';
 import { Column } from '../Layout/Layout';
+import { LEFT_TO_RIGHT_STYLE } from '../Layout/style';
 import { IsInsideSheetContext } from '../Sheet/Sheet';
 import { useStyles } from './style';
 
@@ -29,7 +31,13 @@ export function BareInput({ label, isCode, style, ...inputProps }: InputProps) {
             autoCorrect={!isCode}
             autoCapitalize={isCode ? 'none' : 'sentences'}
             {...inputProps}
-            style={[styles.input, isRightAligned ? styles.rightAligned : styles.leftAligned, style]}
+            style={[
+                styles.input,
+                isRightAligned ? styles.rightAligned : styles.leftAligned,
+                // Android ignores `writingDirection` and would swap latitude and longitude in Arabic.
+                isCode && LEFT_TO_RIGHT_STYLE,
+                style,
+            ]}
         />
     );
 }
@@ -54,9 +62,9 @@ export function TextField({
                 ]}
             />
             {error !== undefined && (
-                <AppText role="alert" variant="caption" color="danger">
+                <AlertText variant="caption" color="danger">
                     {error}
-                </AppText>
+                </AlertText>
             )}
             {error === undefined && hint !== undefined && (
                 <AppText variant="caption" color="secondaryText">

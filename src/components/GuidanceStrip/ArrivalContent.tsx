@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectRecording } from '../../store/selectors';
 import { stopGuidance } from '../../store/thunks/guidance';
@@ -12,6 +13,8 @@ export function ArrivalContent({ name }: { name: string }) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const hasRecording = useAppSelector((state) => selectRecording(state) !== null);
+    const title = t('notification.title.arrival');
+    useAnnouncement(title);
 
     const finishHike = async () => {
         await dispatch(stopGuidance());
@@ -22,7 +25,7 @@ export function ArrivalContent({ name }: { name: string }) {
             <Row role="alert" gap="md">
                 <Icon name="flag-checkered" size={36} color="success" />
                 <Column fill>
-                    <AppText variant="heading">{t('notification.title.arrival')}</AppText>
+                    <AppText variant="heading">{title}</AppText>
                     <AppText variant="small" color="secondaryText" numberOfLines={2}>
                         {name}
                     </AppText>

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormatter } from '../../providers/runtime';
-import type { ColorName } from '../../theme/colors';
 import { AppText } from '../AppText/AppText';
 import { MISSING_VALUE } from '../FigureGrid/FigureGrid';
-import { Icon } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import { useStyles } from './style';
 
@@ -27,14 +24,5 @@ export function Headline({ distanceM, meaning }: Props) {
                 {t(`guidance.headline.${meaning}`, { unit })}
             </AppText>
         </Row>
-    );
-}
-
-/** `angleDeg` is clockwise from the top of the screen. */
-export function DirectionArrow({ angleDeg, color }: { angleDeg: number; color: ColorName }) {
-    return (
-        <View style={{ transform: [{ rotate: `${angleDeg}deg` }] }}>
-            <Icon name="navigation" size={40} color={color} />
-        </View>
     );
 }

@@ -6,7 +6,8 @@ import type { RouteGuidanceStatus } from '../../services/guidance/guidanceStatus
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../Button/IconButton';
 import { Column, Row } from '../Layout/Layout';
-import { DirectionArrow, Headline } from './Headline';
+import { DirectionArrow } from './DirectionArrow';
+import { Headline } from './Headline';
 
 export function OffRouteSummary({
     guidance,

@@ -21,9 +21,9 @@ const MIN_EXPANDED_SCREEN_HEIGHT = 760;
 export function RouteContent({ guidance, mapBearingDeg }: Props) {
     const { t } = useTranslation();
     const styles = useStyles();
-    const hasRoom = useSafeAreaFrame().height >= MIN_EXPANDED_SCREEN_HEIGHT;
+    const isTallScreen = useSafeAreaFrame().height >= MIN_EXPANDED_SCREEN_HEIGHT;
     // The alarm starts folded, because the hiker then needs the map.
-    const [expansion, setExpansion] = useState({ normal: hasRoom, alarm: false });
+    const [expansion, setExpansion] = useState({ normal: isTallScreen, alarm: false });
     const appearance = guidance.state === 'offRoute' ? 'alarm' : 'normal';
     const isExpanded = expansion[appearance];
 

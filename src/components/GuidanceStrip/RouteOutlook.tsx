@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useGuidanceRouteIndex } from '../../hooks/useGuidanceRouteIndex';
 import { useWaypointsInBounds } from '../../hooks/useWaypointsInBounds';
+import { getWaypointTitle } from '../../i18n/getWaypointTitle';
 import { useFormatter } from '../../providers/runtime';
 import { getDaylightOutlook } from '../../services/guidance/daylight';
 import type { RouteGuidanceStatus } from '../../services/guidance/guidanceStatus';
@@ -48,7 +49,7 @@ export function RouteOutlook({
                     <IconText
                         icon="map-marker"
                         text={t('guidance.nextWaypoint', {
-                            name: next.waypoint.name || t('waypoints.unnamed'),
+                            name: getWaypointTitle(next.waypoint, t),
                             distance: formatter.formatDistance(next.progressM - progressM).text,
                         })}
                     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSignal } from '../../hooks/useSignal';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useFormatter } from '../../providers/runtime';
 import { getDaylightOutlook } from '../../services/guidance/daylight';
 import type { RouteGuidanceStatus } from '../../services/guidance/guidanceStatus';
@@ -12,24 +12,15 @@ import { Column, Row } from '../Layout/Layout';
 import { StatusPill, type StatusPillProps } from '../StatusPill/StatusPill';
 import { Headline } from './Headline';
 import { useStyles } from './style';
+import { useGuidanceWarning } from './useGuidanceWarning';
 
-function useRouteStatus(
-    guidance: RouteGuidanceStatus,
-    signalProblem: string | null,
-): StatusPillProps {
+function useRouteStatus(guidance: RouteGuidanceStatus): StatusPillProps {
     const { t } = useTranslation();
     const formatter = useFormatter();
     const { offRouteThresholdM } = useAppSelector(selectSettings);
-    if (guidance.isPaused)
-        return { tone: 'neutral', icon: 'pause', text: t('recording.state.paused') };
-    if (signalProblem !== null || guidance.offRouteM === null || guidance.lastFixAtMs === null) {
-        return {
-            tone: 'caution',
-            icon: 'satellite-variant',
-            text: signalProblem ?? t('signal.waiting'),
-        };
-    }
-    if (guidance.state === 'approaching')
+    const warning = useGuidanceWarning(guidance);
+    if (warning) return warning;
+    if (guidance.state === 'approaching' || guidance.offRouteM === null)
         return { tone: 'neutral', icon: 'bell-sleep-outline', text: t('guidance.approaching') };
     const distance = formatter.formatDistance(guidance.offRouteM).text;
     return guidance.offRouteM > offRouteThresholdM
@@ -47,18 +38,18 @@ export function RouteSummary({
     const { t } = useTranslation();
     const styles = useStyles();
     const formatter = useFormatter();
-    const { nowMs, problem } = useSignal(guidance.lastFixAtMs);
+    const nowMs = useCurrentTime();
     const { remainingM, remainingAscentM, nearestPoint } = guidance;
     const isOnTrail = guidance.state === 'onRoute';
-    const isFarAway = guidance.state === 'approaching' && guidance.lastFixAtMs !== null;
+    const isApproaching = guidance.state === 'approaching' && guidance.lastFixAtMs !== null;
     const arrivalMs = nowMs + guidance.remainingTimeS * 1000;
-    const isLate =
+    const isArrivalAfterSunset =
         isOnTrail &&
         nearestPoint &&
         getDaylightOutlook(nearestPoint, nowMs, arrivalMs).isArrivalAfterSunset;
 
     const summaryParts = [
-        isFarAway &&
+        isApproaching &&
             t('guidance.remaining', { distance: formatter.formatDistance(remainingM).text }),
         remainingAscentM !== null &&
             t('guidance.climbLeft', { climb: formatter.formatLength(remainingAscentM).text }),
@@ -68,10 +59,10 @@ export function RouteSummary({
         <Column>
             <Row wrap spread style={styles.summary}>
                 <Headline
-                    meaning={isFarAway ? 'toTrail' : 'remaining'}
-                    distanceM={isFarAway ? guidance.offRouteM : remainingM}
+                    meaning={isApproaching ? 'toTrail' : 'remaining'}
+                    distanceM={isApproaching ? guidance.offRouteM : remainingM}
                 />
-                <StatusPill {...useRouteStatus(guidance, problem)} />
+                <StatusPill {...useRouteStatus(guidance)} />
             </Row>
             <Row style={styles.summary}>
                 <AppText fill variant="small" color="secondaryText">
@@ -79,7 +70,7 @@ export function RouteSummary({
                 </AppText>
                 <View style={styles.inlineToggle}>{toggleButton}</View>
             </Row>
-            {isLate && (
+            {isArrivalAfterSunset && (
                 <Row style={styles.caution}>
                     <StatusPill
                         tone="caution"

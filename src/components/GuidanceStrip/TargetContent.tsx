@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSignal } from '../../hooks/useSignal';
 import { useFormatter } from '../../providers/runtime';
 import type { TargetGuidanceStatus } from '../../services/guidance/guidanceStatus';
 import { AppText } from '../AppText/AppText';
@@ -8,9 +7,11 @@ import { Button } from '../Button/Button';
 import { Column, Row } from '../Layout/Layout';
 import { PauseButton } from '../StatsBar/PauseButton';
 import { StatusPill } from '../StatusPill/StatusPill';
-import { DirectionArrow, Headline } from './Headline';
+import { DirectionArrow } from './DirectionArrow';
+import { Headline } from './Headline';
 import { StopGuidanceButton } from './StopGuidanceButton';
 import { useStyles } from './style';
+import { useGuidanceWarning } from './useGuidanceWarning';
 
 export function TargetContent({
     guidance,
@@ -63,29 +64,16 @@ export function TargetContent({
     );
 }
 
-function TargetStatus({
-    guidance: { isPaused, bearingDeg, lastFixAtMs },
-}: {
-    guidance: TargetGuidanceStatus;
-}) {
-    const { t } = useTranslation();
+function TargetStatus({ guidance }: { guidance: TargetGuidanceStatus }) {
     const formatter = useFormatter();
-    const { problem } = useSignal(lastFixAtMs);
-    if (isPaused)
-        return <StatusPill tone="neutral" icon="pause" text={t('recording.state.paused')} />;
-    if (problem !== null || bearingDeg === null)
-        return (
-            <StatusPill
-                tone="caution"
-                icon="satellite-variant"
-                text={problem ?? t('signal.waiting')}
-            />
-        );
+    const warning = useGuidanceWarning(guidance);
+    if (warning) return <StatusPill {...warning} />;
+    if (guidance.bearingDeg === null) return null;
     return (
         <StatusPill
             tone="success"
             icon="compass-outline"
-            text={formatter.formatBearing(bearingDeg)}
+            text={formatter.formatBearing(guidance.bearingDeg)}
         />
     );
 }

@@ -36,12 +36,12 @@ export function ListRowContent({
 
 interface Props extends Content {
     trailingIcon?: IconName;
-    onPress(): void;
+    onPress(): unknown;
 }
 
 export function ListRow({ onPress, trailingIcon = 'chevron-right', ...content }: Props) {
     return (
-        <Touchable onPress={() => onPress()}>
+        <Touchable onPress={onPress}>
             <ListRowContent {...content}>
                 <Icon name={trailingIcon} size={20} color="secondaryText" />
             </ListRowContent>

@@ -13,7 +13,7 @@ interface Props {
 export function RecordCard({ onPress, accessory, children }: Props) {
     return (
         <Card style={styles.recordCard}>
-            <Touchable onPress={() => onPress()} style={styles.recordContent}>
+            <Touchable onPress={onPress} style={styles.recordContent}>
                 {children}
             </Touchable>
             {accessory}

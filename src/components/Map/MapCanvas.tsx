@@ -31,7 +31,7 @@ export function MapCanvas(props: Props) {
     const { viewport, canvasBindings } = props.controller;
     return (
         <LeftToRight
-            style={[styles.canvas, props.isStatic && styles.untouchable]}
+            style={[styles.canvas, props.isStatic && styles.nonInteractive]}
             onLayout={({ nativeEvent }) => canvasBindings.onResize(nativeEvent.layout)}
         >
             {viewport && <SizedMap {...props} viewport={viewport} />}

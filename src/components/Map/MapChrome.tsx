@@ -1,19 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../Layout/Layout';
+import { StatusBarScrim } from './StatusBarScrim';
 import { styles } from './style';
 
 /** Lays controls out over a full-screen map. Touches between them reach the map. */
 export function MapChrome({ bottomInset, children }: { bottomInset: number; children: ReactNode }) {
     const insets = useSafeAreaInsets();
     return (
-        <View style={[styles.chrome, { marginTop: insets.top, marginBottom: bottomInset }]}>
-            {useIsFocused() && <StatusBar style="dark" />}
-            {children}
-        </View>
+        <>
+            <StatusBarScrim />
+            <View style={[styles.chrome, { marginTop: insets.top, marginBottom: bottomInset }]}>
+                {children}
+            </View>
+        </>
     );
 }
 

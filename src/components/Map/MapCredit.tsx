@@ -1,10 +1,11 @@
 import type { Viewport } from '../../geo/viewport';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import type { MapStyle } from '../../model/settings';
 import { useRunAction, useServices } from '../../providers/runtime';
 import { getMapCredits } from '../../services/tiles/tileProviders';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/selectors';
-import { AppText, isolateLeftToRight } from '../AppText/AppText';
+import { AppText } from '../AppText/AppText';
 import { LeftToRight } from '../Layout/Layout';
 import { styles } from './style';
 

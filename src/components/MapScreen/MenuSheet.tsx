@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../store/hooks';
-import { pickAndImportFiles } from '../../store/thunks/files';
+import { pickAndImportFiles } from '../../store/thunks/gpx';
 import { ReturnRow } from '../GuidanceStrip/ReturnButtons';
 import { Column, Divider } from '../Layout/Layout';
 import { ListRow } from '../ListRow/ListRow';

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { toLatLon } from '../../geo/sphere';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import { useFormatter } from '../../providers/runtime';
 import type { SharedLocation } from '../../services/links/locationLinks';
 import { useAppDispatch } from '../../store/hooks';
 import { requestLocationIntent } from '../../store/thunks/locationIntents';
 import { closeSheet, openSheet, setPin } from '../../store/uiSlice';
-import { AppText, isolateLeftToRight } from '../AppText/AppText';
+import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { Row } from '../Layout/Layout';
 import { Sheet } from '../Sheet/Sheet';

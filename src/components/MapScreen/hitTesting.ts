@@ -6,7 +6,7 @@ import { getMetresPerPixel, type Viewport } from '../../geo/viewport';
 import type { DrawnTrack } from '../../services/tracks/TrackService';
 import { TOUCH_SIZE } from '../../theme/metrics';
 
-/** Bounds the cost of a tap; in a denser tangle of lines nobody can aim at one. */
+/** Bounds the cost of a tap, since each tested track needs a spatial index. */
 const MAX_TESTED_TRACK_COUNT = 30;
 
 function getTouchRadiusM({ camera }: Viewport): number {

@@ -5,7 +5,7 @@ import { isGuidanceActive } from '../../services/guidance/guidanceStatus';
 import { selectGuidance, selectPosition } from '../../store/selectors';
 import { BRAND_COLORS } from '../../theme/colors';
 import { createMarkerOverlay } from '../Map/layers/markerOverlays';
-import { createBeelineOverlay } from '../Map/layers/positionOverlays';
+import { createDirectLineOverlay } from '../Map/layers/positionOverlays';
 import {
     createCurrentSectionOverlays,
     createSectionCollection,
@@ -36,9 +36,9 @@ export function useGuidanceOverlays() {
         () => createCurrentSectionOverlays(directedRoute, progressM),
         [directedRoute, progressM],
     );
-    const beeline = useMemo(
+    const directLine = useMemo(
         () =>
-            createBeelineOverlay(
+            createDirectLineOverlay(
                 position,
                 target ?? trailPoint,
                 target ? BRAND_COLORS.routeAheadCasing : BRAND_COLORS.alarm,
@@ -58,7 +58,7 @@ export function useGuidanceOverlays() {
     return {
         walkedOverlays: [sections.walked, currentSection.walked],
         // The current section is on top, so that its chevrons win where the route overlaps itself.
-        aheadOverlays: [sections.ahead, currentSection.ahead, beeline],
+        aheadOverlays: [sections.ahead, currentSection.ahead, directLine],
         destinationOverlay,
     };
 }

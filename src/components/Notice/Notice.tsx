@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../theme/useColors';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
@@ -27,6 +28,7 @@ export function Notice({ tone, icon, message, action, onDismiss, floating }: Not
     const { t } = useTranslation();
     const colors = useColors();
     const { background, foreground, button, dismiss } = TONES[tone];
+    useAnnouncement(tone === 'caution' || tone === 'alarm' ? message : null);
     return (
         <Row
             role="alert"

@@ -9,6 +9,7 @@ import { SPACING } from '../../theme/metrics';
 import { createDotOverlay } from '../Map/layers/trackOverlays';
 import { MapCanvas } from '../Map/MapCanvas';
 import { MapCredit } from '../Map/MapCredit';
+import { StatusBarScrim } from '../Map/StatusBarScrim';
 import { useWaypointOverlay } from '../Map/useLibraryOverlays';
 import { useMapController } from '../Map/useMapController';
 import { useQueryBounds } from '../Map/useQueryBounds';
@@ -47,6 +48,7 @@ export function HeroPage({ bounds, trackOverlay, markedPosition, children }: Pro
                 </View>
                 <View style={[styles.content, styles.heroContent]}>{children}</View>
             </ScrollView>
+            <StatusBarScrim />
             <View style={[styles.floatingBack, { top: insets.top + SPACING.md }]}>
                 <BackButton />
             </View>

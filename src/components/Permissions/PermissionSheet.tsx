@@ -63,6 +63,13 @@ export function PermissionSheet({ intent }: { intent: LocationIntent }) {
                 label={t(`permission.remedy.${getLocationRemedy(permissions)}`)}
                 onPress={() => runAction(({ hike }) => hike.permissions.requestLocation())}
             />
+            {location === 'denied' && (
+                <Button
+                    variant="tonal"
+                    label={t('permission.remedy.appSettings')}
+                    onPress={() => runAction(({ device }) => device.openAppSettings())}
+                />
+            )}
             <Button
                 variant="plain"
                 label={t('common.notNow')}

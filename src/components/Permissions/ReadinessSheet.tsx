@@ -17,16 +17,16 @@ interface RowProps {
     icon: IconName;
     isReady: boolean;
     disabled?: boolean;
-    applyFix(): Promise<void>;
+    requestAccess(): Promise<void>;
 }
 
-function ReadinessRow({ topic, icon, isReady, disabled, applyFix }: RowProps) {
+function ReadinessRow({ topic, icon, isReady, disabled, requestAccess }: RowProps) {
     const { t } = useTranslation();
     const runAction = useRunAction();
     const title = t(`readiness.item.${topic}.title`);
-    const fixAndReattach = () =>
+    const requestAccessAndReattach = () =>
         runAction(async ({ hike }) => {
-            await applyFix();
+            await requestAccess();
             await hike.reattachToSystem({ isLaunch: false });
         });
     return (
@@ -44,7 +44,7 @@ function ReadinessRow({ topic, icon, isReady, disabled, applyFix }: RowProps) {
                         variant="selected"
                         label={t('readiness.fix')}
                         disabled={disabled}
-                        onPress={fixAndReattach}
+                        onPress={requestAccessAndReattach}
                     />
                 )}
             </ListRowContent>
@@ -65,27 +65,27 @@ export function ReadinessSheet() {
                 topic="location"
                 icon="crosshairs-gps"
                 isReady={hasLocation}
-                applyFix={() => hike.permissions.requestLocation()}
+                requestAccess={() => hike.permissions.requestLocation()}
             />
             <ReadinessRow
                 topic="notifications"
                 icon="bell-outline"
                 isReady={notifications === 'granted'}
-                applyFix={() => hike.permissions.requestNotifications()}
+                requestAccess={() => hike.permissions.requestNotifications()}
             />
             <ReadinessRow
                 topic="background"
                 icon="cellphone-lock"
                 isReady={location === 'always'}
                 disabled={!hasLocation}
-                applyFix={() => hike.permissions.requestBackgroundLocation()}
+                requestAccess={() => hike.permissions.requestBackgroundLocation()}
             />
             {device.system === 'android' && (
                 <ReadinessRow
                     topic="battery"
                     icon="battery-heart-variant"
                     isReady={!isBatteryOptimized}
-                    applyFix={() => device.openBatterySettings()}
+                    requestAccess={() => device.openBatterySettings()}
                 />
             )}
             <Button label={t('common.done')} onPress={() => dispatch(closeSheet())} />

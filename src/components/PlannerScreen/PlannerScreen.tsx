@@ -57,54 +57,56 @@ export function PlannerScreen({ route, navigation }: StackScreenProps<'Planner'>
         );
 
     return (
-        <Column fill>
-            <MapCanvas
-                controller={map}
-                overlays={[library.trackOverlay, library.waypointOverlay, ...planOverlays]}
-                onPress={(position) => applyEdit({ type: 'append', position })}
-            />
-            {/* Views would lag behind a moving map, so the map's own dots stand in until it rests. */}
-            {viewport && !map.isMoving && (
-                <VertexHandles viewport={viewport} vertices={vertices} onEdit={applyEdit} />
-            )}
-            <MapChrome bottomInset={insets.bottom}>
-                <MapHeader
-                    title={t(`planner.title.${route.params.mode}`)}
-                    subtitle={t(hasRoute ? 'planner.editHint' : 'planner.startHint')}
+        <>
+            <Column fill aria-hidden={isNaming} collapsable={false}>
+                <MapCanvas
+                    controller={map}
+                    overlays={[library.trackOverlay, library.waypointOverlay, ...planOverlays]}
+                    onPress={(position) => applyEdit({ type: 'append', position })}
                 />
-                <ChromeRow fill align="bottom">
-                    {viewport && <MapLegend viewport={viewport} />}
-                    <NorthButton controller={map} />
-                </ChromeRow>
-                <FloatingCard>
-                    <EditorTotals editor={editor} onEdit={applyEdit} />
-                    <PlannedProfile {...profile} />
-                    {isPlanning && (
-                        <Row wrap>
-                            {!profile.points && (
+                {/* Views would lag behind a moving map, so only the dot overlay shows during a move. */}
+                {viewport && !map.isMoving && (
+                    <VertexHandles viewport={viewport} vertices={vertices} onEdit={applyEdit} />
+                )}
+                <MapChrome bottomInset={insets.bottom}>
+                    <MapHeader
+                        title={t(`planner.title.${route.params.mode}`)}
+                        subtitle={t(hasRoute ? 'planner.editHint' : 'planner.startHint')}
+                    />
+                    <ChromeRow fill align="bottom">
+                        {viewport && <MapLegend viewport={viewport} />}
+                        <NorthButton controller={map} />
+                    </ChromeRow>
+                    <FloatingCard>
+                        <EditorTotals editor={editor} onEdit={applyEdit} />
+                        <PlannedProfile {...profile} />
+                        {isPlanning && (
+                            <Row wrap>
+                                {!profile.points && (
+                                    <Button
+                                        grow
+                                        compact
+                                        variant="tonal"
+                                        icon="chart-areaspline"
+                                        label={t('planner.profile')}
+                                        disabled={!hasRoute}
+                                        loading={profile.isLoading}
+                                        onPress={profile.fetchProfile}
+                                    />
+                                )}
                                 <Button
                                     grow
                                     compact
-                                    variant="tonal"
-                                    icon="chart-areaspline"
-                                    label={t('planner.profile')}
+                                    icon="check"
+                                    label={t('planner.save')}
                                     disabled={!hasRoute}
-                                    loading={profile.isLoading}
-                                    onPress={profile.fetchProfile}
+                                    onPress={() => setIsNaming(true)}
                                 />
-                            )}
-                            <Button
-                                grow
-                                compact
-                                icon="check"
-                                label={t('planner.save')}
-                                disabled={!hasRoute}
-                                onPress={() => setIsNaming(true)}
-                            />
-                        </Row>
-                    )}
-                </FloatingCard>
-            </MapChrome>
+                            </Row>
+                        )}
+                    </FloatingCard>
+                </MapChrome>
+            </Column>
             {isNaming && (
                 <NameSheet
                     title={t('planner.save')}
@@ -115,6 +117,6 @@ export function PlannerScreen({ route, navigation }: StackScreenProps<'Planner'>
                     onClose={() => setIsNaming(false)}
                 />
             )}
-        </Column>
+        </>
     );
 }

@@ -62,47 +62,54 @@ export function RegionEditorScreen({
     };
 
     return (
-        <Column fill style={styles.screen}>
-            <MapCanvas
-                controller={map}
-                mapStyle={mapStyle}
-                overlays={[trackOverlay, waypointOverlay]}
-                isRotateEnabled={false}
-                onUserGesture={() => (hasUserMovedRef.current = true)}
-            />
-            <MapChrome bottomInset={insets.bottom}>
-                <MapHeader title={t('regions.add')} subtitle={t('regions.frameHint')} />
-                <View style={styles.frame} onLayout={onLayout} />
-                {viewport && (
-                    <ChromeRow align="bottom">
-                        <MapLegend viewport={viewport} mapStyle={mapStyle} />
-                    </ChromeRow>
-                )}
-                {!DOWNLOADABLE_STYLES.includes(mapStyle) ? (
-                    <Notice
-                        floating
-                        tone="info"
-                        icon="information-outline"
-                        message={t('regions.styleForbidden', {
-                            style: t(`layers.style.${mapStyle}`),
-                        })}
-                        action={{
-                            label: t('regions.useDefaultStyle'),
-                            onPress: () => setMapStyle(DEFAULT_MAP_STYLE),
-                        }}
-                    />
-                ) : (
-                    viewport &&
-                    padding && (
-                        <RegionOptions
-                            bbox={viewport.getBounds(padding)}
-                            mapStyle={mapStyle}
-                            onChangeStyle={setMapStyle}
-                            onContinue={setUnnamedRegion}
+        <>
+            <Column
+                fill
+                aria-hidden={unnamedRegion !== null}
+                collapsable={false}
+                style={styles.screen}
+            >
+                <MapCanvas
+                    controller={map}
+                    mapStyle={mapStyle}
+                    overlays={[trackOverlay, waypointOverlay]}
+                    isRotateEnabled={false}
+                    onUserGesture={() => (hasUserMovedRef.current = true)}
+                />
+                <MapChrome bottomInset={insets.bottom}>
+                    <MapHeader title={t('regions.add')} subtitle={t('regions.frameHint')} />
+                    <View style={styles.frame} onLayout={onLayout} />
+                    {viewport && (
+                        <ChromeRow align="bottom">
+                            <MapLegend viewport={viewport} mapStyle={mapStyle} />
+                        </ChromeRow>
+                    )}
+                    {!DOWNLOADABLE_STYLES.includes(mapStyle) ? (
+                        <Notice
+                            floating
+                            tone="info"
+                            icon="information-outline"
+                            message={t('regions.styleForbidden', {
+                                style: t(`layers.style.${mapStyle}`),
+                            })}
+                            action={{
+                                label: t('regions.useDefaultStyle'),
+                                onPress: () => setMapStyle(DEFAULT_MAP_STYLE),
+                            }}
                         />
-                    )
-                )}
-            </MapChrome>
+                    ) : (
+                        viewport &&
+                        padding && (
+                            <RegionOptions
+                                bbox={viewport.getBounds(padding)}
+                                mapStyle={mapStyle}
+                                onChangeStyle={setMapStyle}
+                                onContinue={setUnnamedRegion}
+                            />
+                        )
+                    )}
+                </MapChrome>
+            </Column>
             {unnamedRegion && (
                 <NameSheet
                     title={t('regions.nameTitle')}
@@ -115,6 +122,6 @@ export function RegionEditorScreen({
                     onClose={() => setUnnamedRegion(null)}
                 />
             )}
-        </Column>
+        </>
     );
 }

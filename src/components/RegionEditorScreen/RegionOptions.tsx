@@ -14,6 +14,7 @@ import {
     hasOverviewOnlyCorner,
     OVERVIEW_ZOOM,
 } from '../../services/tiles/tileProviders';
+import { AlertText } from '../AppText/AlertText';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { ChoiceGroup } from '../Form/ChoiceGroup';
@@ -61,12 +62,12 @@ export function RegionOptions({ bbox, mapStyle, onChangeStyle, onContinue }: Pro
         <FloatingCard style={styles.options}>
             {/* Above the sliders, so that its appearance does not move them during a drag. */}
             {refusal ? (
-                <AppText role="alert" variant="caption" color="danger">
+                <AlertText variant="caption" color="danger">
                     {t(`regions.refusal.${refusal}`, {
                         limit: formatter.formatNumber(MAX_REGION_TILE_COUNT),
                         free: formatter.formatBytes(freeBytes).text,
                     })}
-                </AppText>
+                </AlertText>
             ) : (
                 (lacksDetail || availableZoom < requestedZoom.max) && (
                     <AppText variant="caption" color="secondaryText">

@@ -1,5 +1,8 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useRef } from 'react';
+import BottomSheet, {
+    BottomSheetScrollView,
+    type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, type Ref, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -7,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useAppDispatch } from '../../store/hooks';
-import { closeSheet } from '../../store/uiSlice';
+import { closeSheet, setHasUnsavedInput } from '../../store/uiSlice';
 import { SPACING, TOUCH_SIZE } from '../../theme/metrics';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -26,6 +29,7 @@ interface Props {
     hasUnsavedChanges?: boolean;
     /** For a sheet that a screen holds in its own state rather than in the store. */
     onClose?(): void;
+    scrollRef?: Ref<BottomSheetScrollViewMethods>;
     children: ReactNode;
 }
 
@@ -44,7 +48,15 @@ function SheetHandle() {
 }
 
 /** Opens when mounted. Render it last in a full-screen parent. */
-export function Sheet({ title, icon, header, hasUnsavedChanges, onClose, children }: Props) {
+export function Sheet({
+    title,
+    icon,
+    header,
+    hasUnsavedChanges,
+    onClose,
+    scrollRef,
+    children,
+}: Props) {
     const { t } = useTranslation();
     const styles = useStyles();
     const dispatch = useAppDispatch();
@@ -59,9 +71,20 @@ export function Sheet({ title, icon, header, hasUnsavedChanges, onClose, childre
         if (!hasUnsavedChanges || (await confirmDiscard())) sheetRef.current?.close();
     };
     useBackButton(dismissSheet);
+    useEffect(() => {
+        if (!hasUnsavedChanges) return;
+        dispatch(setHasUnsavedInput(true));
+        return () => void dispatch(setHasUnsavedInput(false));
+    }, [dispatch, hasUnsavedChanges]);
 
     return (
-        <View role="dialog" aria-modal aria-label={title} style={styles.overlay}>
+        <View
+            role="dialog"
+            aria-modal
+            accessibilityViewIsModal
+            aria-label={title}
+            style={styles.overlay}
+        >
             <Animated.View style={[styles.backdrop, backdropStyle]} />
             <Pressable
                 role="button"
@@ -87,6 +110,7 @@ export function Sheet({ title, icon, header, hasUnsavedChanges, onClose, childre
                 onClose={onClose ?? (() => dispatch(closeSheet()))}
             >
                 <BottomSheetScrollView
+                    ref={scrollRef}
                     keyboardShouldPersistTaps="handled"
                     stickyHeaderIndices={header ? [0] : undefined}
                 >

@@ -1,7 +1,6 @@
 import { useRunAction } from '../../providers/runtime';
 import { useAppDispatch } from '../../store/hooks';
 import { requestLocationIntent } from '../../store/thunks/locationIntents';
-
 import { IconButton } from '../Button/IconButton';
 
 /** Pauses or resumes the recording and the guidance together. */
@@ -10,6 +9,7 @@ export function PauseButton({ isPaused, label }: { isPaused: boolean; label: str
     const runAction = useRunAction();
     return isPaused ? (
         <IconButton
+            key="resume"
             variant="selected"
             icon="play"
             label={label}
@@ -17,6 +17,7 @@ export function PauseButton({ isPaused, label }: { isPaused: boolean; label: str
         />
     ) : (
         <IconButton
+            key="pause"
             variant="tonal"
             icon="pause"
             label={label}

@@ -8,7 +8,7 @@ import type { RecordingStatus } from '../../services/recording/recordingSession'
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectRecording } from '../../store/selectors';
 import { discardRecording, saveRecording } from '../../store/thunks/recording';
-import { closeSheet } from '../../store/uiSlice';
+import { closeSheet, setRecordingName } from '../../store/uiSlice';
 import { AppText } from '../AppText/AppText';
 import { Button } from '../Button/Button';
 import { ElevationChart } from '../Chart/ElevationChart';
@@ -23,7 +23,6 @@ export function SaveRecordingSheet() {
     const dispatch = useAppDispatch();
     const requestConfirmation = useConfirmation();
     const recording = useAppSelector(selectRecording);
-    const [typedName, setTypedName] = useState<string | null>(null);
     if (!recording) return null;
 
     const hasPoints = recording.pointCount > 0;
@@ -36,12 +35,9 @@ export function SaveRecordingSheet() {
         if (!hasPoints || (await requestConfirmation(request))) await dispatch(discardRecording());
     };
     return (
-        <Sheet
-            title={t(hasPoints ? 'recording.saveTitle' : 'recording.emptyTitle')}
-            hasUnsavedChanges={typedName !== null}
-        >
+        <Sheet title={t(hasPoints ? 'recording.saveTitle' : 'recording.emptyTitle')}>
             {hasPoints ? (
-                <SaveForm recording={recording} typedName={typedName} onChangeName={setTypedName} />
+                <SaveForm recording={recording} />
             ) : (
                 <AppText color="secondaryText">{t('recording.emptyBody')}</AppText>
             )}
@@ -63,20 +59,17 @@ export function SaveRecordingSheet() {
     );
 }
 
-interface FormProps {
-    recording: RecordingStatus;
-    typedName: string | null;
-    onChangeName(name: string): void;
-}
-
-function SaveForm({ recording, typedName, onChangeName }: FormProps) {
+function SaveForm({ recording }: { recording: RecordingStatus }) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const formatter = useFormatter();
     const { recorder } = useServices().hike;
     const profile = useAsyncValue(useCallback(() => recorder.getProfile(), [recorder]));
     const [isSaving, setIsSaving] = useState(false);
-    const name = typedName ?? formatter.formatDate(recording.startedAtMs, 'long');
+    const { trackId, startedAtMs } = recording;
+    const typed = useAppSelector((state) => state.ui.recordingName);
+    const name =
+        typed?.trackId === trackId ? typed.name : formatter.formatDate(startedAtMs, 'long');
 
     const submitName = async () => {
         setIsSaving(true);
@@ -107,7 +100,7 @@ function SaveForm({ recording, typedName, onChangeName }: FormProps) {
                 value={name}
                 maxLength={MAX_NAME_LENGTH}
                 selectTextOnFocus
-                onChangeText={onChangeName}
+                onChangeText={(text) => dispatch(setRecordingName({ trackId, name: text }))}
             />
             <Button label={t('common.save')} loading={isSaving} onPress={submitName} />
         </>

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useSignal } from '../../hooks/useSignal';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import { useFormatter } from '../../providers/runtime';
 import { getElapsedS, type RecordingStatus } from '../../services/recording/recordingSession';
-import { AppText, isolateLeftToRight } from '../AppText/AppText';
+import { AppText } from '../AppText/AppText';
 import { Icon } from '../Icon/Icon';
 import { Row } from '../Layout/Layout';
 import { StatusPill } from '../StatusPill/StatusPill';

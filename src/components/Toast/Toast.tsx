@@ -11,8 +11,7 @@ import { IconButton } from '../Button/IconButton';
 import { Row } from '../Layout/Layout';
 import { styles } from './style';
 
-const DURATION_MS = 6000;
-const UNDO_DURATION_MS = 12_000;
+const DEFAULT_DURATION_MS = 6000;
 
 export function Toast({ isOverMap }: { isOverMap: boolean }) {
     const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function Toast({ isOverMap }: { isOverMap: boolean }) {
         AccessibilityInfo.announceForAccessibility(toast.message);
         const timer = setTimeout(
             () => dispatch(hideToast()),
-            toast.canUndoGuidance ? UNDO_DURATION_MS : DURATION_MS,
+            toast.durationMs ?? DEFAULT_DURATION_MS,
         );
         return () => clearTimeout(timer);
     }, [dispatch, toast]);
@@ -36,7 +35,7 @@ export function Toast({ isOverMap }: { isOverMap: boolean }) {
     if (!toast) return null;
     const undoGuidanceChange = () => {
         dispatch(hideToast());
-        runAction(({ hike }) => hike.undoGuidanceReplacement());
+        return runAction(({ hike }) => hike.undoGuidanceReplacement());
     };
     return (
         <Row

@@ -1,22 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { estimateWalkingTimeS } from '../../geo/walkingTime';
-import type { Formatter, Quantity } from '../../i18n/Formatter';
 import type { Track } from '../../model/track';
 import { useFormatter } from '../../providers/runtime';
-import { AppText, isolateLeftToRight } from '../AppText/AppText';
+import { AppText } from '../AppText/AppText';
 import { IconText } from '../Icon/IconText';
 import { Column, Row } from '../Layout/Layout';
+import { formatTrackDuration } from './formatTrackDuration';
 import { useStyles } from './style';
-
-/** A track without timestamps shows an estimate, marked with a tilde. */
-export function formatTrackDuration(formatter: Formatter, track: Track): Quantity {
-    const duration = formatter.formatDuration(track.durationS ?? estimateWalkingTimeS(track));
-    return track.durationS === null
-        ? { ...duration, value: isolateLeftToRight(`~${duration.value}`) }
-        : duration;
-}
 
 export function TrackOverview({ track }: { track: Track }) {
     const { t } = useTranslation();

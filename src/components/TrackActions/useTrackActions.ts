@@ -2,7 +2,7 @@ import { useDeleteConfirmation } from '../../hooks/useDeleteConfirmation';
 import type { Track } from '../../model/track';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectGuidance } from '../../store/selectors';
-import { exportTrack } from '../../store/thunks/files';
+import { exportTrack } from '../../store/thunks/gpx';
 import { requestLocationIntent } from '../../store/thunks/locationIntents';
 import { openSheet } from '../../store/uiSlice';
 

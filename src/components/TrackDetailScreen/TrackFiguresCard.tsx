@@ -7,7 +7,7 @@ import { IconButton } from '../Button/IconButton';
 import { ClimbFigures } from '../FigureGrid/ClimbFigures';
 import { FigureGrid } from '../FigureGrid/FigureGrid';
 import { Card, Column, Divider, Row } from '../Layout/Layout';
-import { formatTrackDuration } from '../TrackActions/TrackOverview';
+import { formatTrackDuration } from '../TrackActions/formatTrackDuration';
 
 export function TrackFiguresCard({ track, onRename }: { track: Track; onRename(): void }) {
     const { t } = useTranslation();

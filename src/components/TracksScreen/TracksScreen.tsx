@@ -5,7 +5,7 @@ import type { Track } from '../../model/track';
 import { useServices } from '../../providers/runtime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectTrackRevision } from '../../store/selectors';
-import { pickAndImportFiles } from '../../store/thunks/files';
+import { pickAndImportFiles } from '../../store/thunks/gpx';
 import { requestLocationIntent } from '../../store/thunks/locationIntents';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';

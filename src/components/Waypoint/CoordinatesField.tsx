@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import type { CoordinateProblem } from '../../services/waypoints/parseCoordinates';
-import { isolateLeftToRight } from '../AppText/AppText';
 import { TextField } from '../Form/TextField';
 
 interface Props {

@@ -26,7 +26,9 @@ export function CoordinatesSheet() {
         const result = parseCoordinates(input, language);
         if (typeof result === 'string') return setProblem(result);
         dispatch(showMap({ center: result }));
-        dispatch(openSheet({ type: 'newWaypoint', position: result, name: '' }));
+        dispatch(
+            openSheet({ type: 'newWaypoint', position: result, name: '', isPositionTyped: true }),
+        );
     };
     return (
         <Sheet title={t('coordinates.title')} hasUnsavedChanges={input !== ''}>

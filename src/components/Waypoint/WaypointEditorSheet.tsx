@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import type { LatLon } from '../../geo/sphere';
@@ -20,11 +21,20 @@ import { CoordinatesField } from './CoordinatesField';
 import { SymbolBadge } from './SymbolBadge';
 import { type EditableWaypoint, useWaypointForm } from './useWaypointForm';
 
-export function NewWaypointSheet({ position, name }: { position: LatLon; name: string }) {
+export function NewWaypointSheet({
+    position,
+    name,
+    isPositionTyped,
+}: {
+    position: LatLon;
+    name: string;
+    isPositionTyped?: boolean;
+}) {
     return (
         <WaypointEditorSheet
             waypointId={null}
             waypoint={{ ...WAYPOINT_DEFAULTS, ...position, name }}
+            isPositionTyped={isPositionTyped}
         />
     );
 }
@@ -37,9 +47,11 @@ export function EditWaypointSheet({ waypointId }: { waypointId: string }) {
 function WaypointEditorSheet({
     waypointId,
     waypoint,
+    isPositionTyped,
 }: {
     waypointId: string | null;
     waypoint: EditableWaypoint;
+    isPositionTyped?: boolean;
 }) {
     const { t } = useTranslation();
     const colors = useColors();
@@ -47,6 +59,7 @@ function WaypointEditorSheet({
     const formatter = useFormatter();
     const { values, updateValues, fields, ...form } = useWaypointForm(waypoint);
     const [submission, setSubmission] = useState<'none' | 'pending' | 'attempted'>('none');
+    const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
     const showsErrors = submission !== 'none';
     const title = t(waypointId ? 'waypoint.editTitle' : 'waypoint.newTitle');
     const defaultName =
@@ -61,6 +74,8 @@ function WaypointEditorSheet({
             await dispatch(
                 saveWaypoint(waypointId, { ...fields, name: fields.name.trim() || defaultName }),
             );
+        // Save is in the sticky header, so the invalid field may be scrolled out of view.
+        else scrollRef.current?.scrollTo({ y: 0 });
         setSubmission('attempted');
     };
     const header = (
@@ -76,7 +91,12 @@ function WaypointEditorSheet({
         </Row>
     );
     return (
-        <Sheet title={title} header={header} hasUnsavedChanges={form.isDirty}>
+        <Sheet
+            title={title}
+            header={header}
+            hasUnsavedChanges={form.isDirty || isPositionTyped}
+            scrollRef={scrollRef}
+        >
             <TextField
                 label={t('common.name')}
                 value={values.name}

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { getWaypointTitle } from '../../i18n/getWaypointTitle';
+import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import { type Waypoint, WAYPOINT_COLOURS } from '../../model/waypoint';
 import { useFormatter } from '../../providers/runtime';
-import { AppText, isolateLeftToRight } from '../AppText/AppText';
+import { AppText } from '../AppText/AppText';
 import { Column, Row } from '../Layout/Layout';
 import { SymbolBadge } from './SymbolBadge';
 
@@ -27,7 +29,7 @@ export function WaypointOverview({
             />
             <Column fill>
                 <AppText variant={titleVariant} numberOfLines={2}>
-                    {waypoint.name || t('waypoints.unnamed')}
+                    {getWaypointTitle(waypoint, t)}
                 </AppText>
                 <AppText variant="caption" color="secondaryText">
                     {details.filter(Boolean).join(' · ')}

@@ -7,7 +7,7 @@ import { useServices } from '../../providers/runtime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectIsOnline } from '../../store/selectors';
 import { getLookupErrorKey, type LookupErrorKey } from '../../store/thunks/errors';
-import { exportWaypoints } from '../../store/thunks/files';
+import { exportWaypoints } from '../../store/thunks/gpx';
 import { requestLocationIntent } from '../../store/thunks/locationIntents';
 import { openSheet } from '../../store/uiSlice';
 import { AppText } from '../AppText/AppText';

@@ -4,7 +4,7 @@ import { useAsyncValue } from '../../hooks/useAsyncValue';
 import { useServices } from '../../providers/runtime';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectWaypointRevision } from '../../store/selectors';
-import { exportWaypoints } from '../../store/thunks/files';
+import { exportWaypoints } from '../../store/thunks/gpx';
 import { openSheet, showMap } from '../../store/uiSlice';
 import { Button } from '../Button/Button';
 import { EmptyState } from '../EmptyState/EmptyState';

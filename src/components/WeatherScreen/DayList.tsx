@@ -1,6 +1,6 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { Formatter } from '../../i18n/Formatter';
 import type { ForecastHour } from '../../model/forecast';
 import { useFormatter } from '../../providers/runtime';
@@ -15,6 +15,8 @@ import { Section } from '../Page/Section';
 import { Touchable } from '../Touchable/Touchable';
 import { useStyles } from './style';
 import { describeCondition } from './weatherConditions';
+
+const MIN_SHOWN_UV_INDEX = 1;
 
 function formatTemperature(formatter: Formatter, celsius: number | null): string {
     return celsius === null ? MISSING_VALUE : formatter.formatTemperature(celsius).text;
@@ -80,9 +82,11 @@ function HourColumn({ hour, timeZone }: { hour: ForecastHour; timeZone: string }
     const { icon, labelKey } = describeCondition(hour.conditionCode, hour.isDay);
     const time = formatter.formatTime(hour.timeMs, timeZone);
     return (
-        <Column role="group" aria-label={`${time}, ${t(labelKey)}`} style={styles.hour}>
+        <Column role="group" aria-label={time} style={styles.hour}>
             <AppText variant="captionLabel">{time}</AppText>
-            <Icon name={icon} color="success" />
+            <View accessible role="img" aria-label={t(labelKey)}>
+                <Icon name={icon} color="success" />
+            </View>
             <AppText variant="label">{formatTemperature(formatter, hour.temperatureC)}</AppText>
             {hour.windSpeedMps !== null && (
                 <AppText variant="caption" color="secondaryText">
@@ -101,6 +105,11 @@ function HourColumn({ hour, timeZone }: { hour: ForecastHour; timeZone: string }
                     {formatter.formatPrecipitation(hour.precipitationMm).text}
                 </AppText>
             ) : null}
+            {hour.uvIndex !== null && hour.uvIndex >= MIN_SHOWN_UV_INDEX && (
+                <AppText variant="caption" color="secondaryText">
+                    {t('weather.hourlyUvIndex', { index: formatter.formatNumber(hour.uvIndex) })}
+                </AppText>
+            )}
         </Column>
     );
 }

@@ -4,6 +4,7 @@ import { getBounds } from '../../geo/bounds';
 import { offsetPosition } from '../../geo/sphere';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useWaypoint } from '../../hooks/useWaypoint';
+import { getWaypointTitle } from '../../i18n/getWaypointTitle';
 import type { Waypoint } from '../../model/waypoint';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useFormatter } from '../../providers/runtime';
@@ -62,7 +63,7 @@ function WaypointWeather({ waypoint }: { waypoint: Waypoint }) {
                         <AppText variant="caption" color="secondaryText">
                             {captionParts.filter(Boolean).join(' · ')}
                         </AppText>
-                        <RecordTitle name={waypoint.name || t('waypoints.unnamed')} />
+                        <RecordTitle name={getWaypointTitle(waypoint, t)} />
                     </Column>
                     <IconButton
                         icon="refresh"

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppDispatch } from '../../store/hooks';
-import { completeOnboarding } from '../../store/thunks/settings';
+import { completeOnboarding } from '../../store/thunks/onboarding';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText/AppText';
 import { Landscape } from '../Artwork/Landscape';

@@ -5,7 +5,6 @@ import {
     type OfflineRegion,
     type RegionDefinition,
 } from '../../model/region';
-
 import type { SqlExecutor } from '../../ports/sqlite';
 import { deleteAllRegions, insertRegion, selectRegions } from '../../storage/regions';
 import { TILE_PROVIDERS } from '../tiles/tileProviders';

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { Bounds } from '../../geo/bounds';
-import { isSamePosition } from '../../geo/sphere';
+import { isSamePosition, toLatLon } from '../../geo/sphere';
+import { getWaypointTitle } from '../../i18n/getWaypointTitle';
 import { normalizeText } from '../../model/text';
 import { type Waypoint, WAYPOINT_DEFAULTS, type WaypointDraft } from '../../model/waypoint';
 import {
@@ -73,12 +74,11 @@ export class WaypointService {
         this.context.events.emit('waypointsChanged');
     }
 
-    toGuidanceTarget({ id, name, lat, lon }: Waypoint): GuidanceTarget {
+    toGuidanceTarget(waypoint: Waypoint): GuidanceTarget {
         return {
-            subjectId: id,
-            name: name || this.context.localizer.t('waypoints.unnamed'),
-            lat,
-            lon,
+            subjectId: waypoint.id,
+            name: getWaypointTitle(waypoint, this.context.localizer.t),
+            ...toLatLon(waypoint),
         };
     }
 

@@ -1,24 +1,15 @@
 import { getBounds } from '../../geo/bounds';
 import { getDistantRecordingM } from '../../services/guidance/GuidanceLauncher';
 import type { GuidanceTarget } from '../../services/guidance/TargetGuidance';
-import type { LivePosition } from '../../services/location/PositionTracker';
 import { createThunk, type ThunkContext } from '../createThunk';
 import type { ReturnMode } from '../sheets';
-import { hideToast, openSheet, setFollowMe, showMap, showToast } from '../uiSlice';
+import { openSheet, setFollowMe, showMap, showToast } from '../uiSlice';
+import { waitForPosition } from './waitForPosition';
 
-const POSITION_TIMEOUT_MS = 20_000;
+const UNDO_DURATION_MS = 12_000;
 
-export async function waitForPosition({
-    dispatch,
-    services,
-}: ThunkContext): Promise<LivePosition | null> {
-    const { positions } = services.hike;
-    const recentPosition = positions.getRecentPosition();
-    if (recentPosition) return recentPosition;
-    dispatch(showToast({ message: services.localizer.t('signal.waiting') }));
-    const position = await positions.waitForPosition(POSITION_TIMEOUT_MS);
-    dispatch(hideToast());
-    return position;
+function showUndoToast(message: string) {
+    return showToast({ message, canUndoGuidance: true, durationMs: UNDO_DURATION_MS });
 }
 
 /** Offers Undo if `startGuidance` has replaced other guidance. */
@@ -30,9 +21,7 @@ async function startWithUndo(
     const previous = guide.status;
     await startGuidance();
     if (!previous || previous.state === 'arrived' || previous.id === guide.status?.id) return;
-    dispatch(
-        showToast({ message: services.localizer.t('guidance.replaced'), canUndoGuidance: true }),
-    );
+    dispatch(showUndoToast(services.localizer.t('guidance.replaced')));
 }
 
 export const followTrack = createThunk(async (context, trackId: string, reversed: boolean) => {
@@ -65,6 +54,8 @@ export const returnToStart = createThunk(
             const position = await waitForPosition(context);
             const distanceM = position && getDistantRecordingM(path, position);
             if (!position || distanceM !== null) {
+                // An editor that was opened during the wait must not be replaced.
+                if (context.getState().ui.hasUnsavedInput) return;
                 dispatch(
                     openSheet({
                         type: 'distantRecording',
@@ -84,8 +75,5 @@ export const returnToStart = createThunk(
 export const stopGuidance = createThunk(async ({ dispatch, services }) => {
     const hasArrived = services.hike.guide.status?.state === 'arrived';
     await services.hike.replaceGuidance(null);
-    if (!hasArrived)
-        dispatch(
-            showToast({ message: services.localizer.t('guidance.stopped'), canUndoGuidance: true }),
-        );
+    if (!hasArrived) dispatch(showUndoToast(services.localizer.t('guidance.stopped')));
 });

@@ -2,8 +2,8 @@ import type { IncomingContent } from '../../ports/files';
 import { parseLocationLink } from '../../services/links/locationLinks';
 import { createThunk } from '../createThunk';
 import { openSheet, setPin, showMap, showToast } from '../uiSlice';
-import { importFiles } from './files';
-import { completeOnboarding } from './settings';
+import { importFiles } from './gpx';
+import { completeOnboarding } from './onboarding';
 
 export const receiveContent = createThunk(
     async ({ dispatch, services }, content: IncomingContent) => {

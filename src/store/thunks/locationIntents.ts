@@ -1,3 +1,4 @@
+import { runIsolated } from '../../services/events';
 import { createLocationLinks } from '../../services/links/locationLinks';
 import {
     hasPosition,
@@ -7,7 +8,8 @@ import {
 import { createThunk, type ThunkContext } from '../createThunk';
 import type { LocationIntent } from '../sheets';
 import { closeSheet, openSheet, setFollowMe, showMap, showToast } from '../uiSlice';
-import { followTrack, navigateToTarget, returnToStart, waitForPosition } from './guidance';
+import { followTrack, navigateToTarget, returnToStart } from './guidance';
+import { waitForPosition } from './waitForPosition';
 
 /** Performs `intent`, or opens the permission sheet, which holds it until location is usable. */
 export const requestLocationIntent = createThunk(async (context, intent: LocationIntent) => {
@@ -69,16 +71,16 @@ async function runIntent(context: ThunkContext, intent: LocationIntent): Promise
 }
 
 async function sharePosition(context: ThunkContext): Promise<void> {
-    const { links, localizer } = context.services;
+    const { links, localizer, events } = context.services;
     const position = await waitForPosition(context);
     if (!position) {
         context.dispatch(showToast({ message: localizer.t('share.noPosition') }));
         return;
     }
-    await links.shareText(
-        localizer.t('share.message', {
-            ...createLocationLinks(position),
-            accuracy: localizer.formatter.formatDistance(position.accuracyM).text,
-        }),
-    );
+    const message = localizer.t('share.message', {
+        ...createLocationLinks(position),
+        accuracy: localizer.formatter.formatDistance(position.accuracyM).text,
+    });
+    // Not awaited: on iOS the promise never settles if the chosen app is cancelled.
+    void runIsolated(events, () => links.shareText(message));
 }

@@ -1,4 +1,4 @@
-import type { LatLon } from '../../geo/sphere';
+import { isSamePosition, type LatLon } from '../../geo/sphere';
 import type { WaypointChanges } from '../../services/waypoints/WaypointService';
 import { createThunk } from '../createThunk';
 import { openSheet, setPin, showToast } from '../uiSlice';
@@ -19,13 +19,14 @@ export const moveWaypoint = createThunk(
 /** Ends on the waypoint's sheet, which looks up a missing height. */
 export const saveWaypoint = createThunk(
     async (
-        { dispatch, services },
+        { dispatch, getState, services },
         existingId: string | null,
         fields: WaypointChanges & LatLon & { name: string },
     ) => {
         if (existingId) await services.waypoints.updateWaypoint(existingId, fields);
         const waypointId = existingId ?? (await services.waypoints.createWaypoint(fields)).id;
-        dispatch(setPin(null));
+        const { pin } = getState().ui;
+        if (pin && isSamePosition(pin, fields)) dispatch(setPin(null));
         dispatch(openSheet({ type: 'waypoint', waypointId }));
     },
 );

@@ -94,6 +94,10 @@ export class AppDriver {
         await this.page.getByRole('main').getByRole('button', { name }).click();
     }
 
+    pressBackButton() {
+        return this.page.evaluate(() => void window.simulator.phone.backHandlers.at(-1)());
+    }
+
     async openTab(key) {
         await this.getByRole('tab', key).click();
     }

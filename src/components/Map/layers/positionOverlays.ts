@@ -7,9 +7,9 @@ import { createDotLayer, createLineFeature, createOverlay, createPointFeature } 
 
 const ACCURACY_RING_STEP_DEG = 10;
 
-const BEELINE_LAYERS: OverlayLayer[] = [
+const DIRECT_LINE_LAYERS: OverlayLayer[] = [
     {
-        id: 'beeline-dots',
+        id: 'direct-line-dots',
         type: 'line',
         layout: { 'line-cap': 'round' },
         paint: { 'line-color': ['get', 'colour'], 'line-width': 5, 'line-dasharray': [0, 2] },
@@ -47,14 +47,14 @@ const POSITION_LAYERS: OverlayLayer[] = [
 ];
 
 /** The dotted line from the hiker to a target or back to the trail. */
-export function createBeelineOverlay(
+export function createDirectLineOverlay(
     from: LatLon | null,
     to: LatLon | null,
     colour: string,
 ): MapOverlay {
     return createOverlay(
-        'beeline',
-        BEELINE_LAYERS,
+        'direct-line',
+        DIRECT_LINE_LAYERS,
         from && to ? [createLineFeature([toLine([from, to])], { colour })] : [],
     );
 }

@@ -74,7 +74,7 @@ function createAheadLayers(id: string): OverlayLayer[] {
             layout: {
                 'symbol-placement': 'line',
                 'symbol-spacing': 36,
-                // Line placement scales the room it demands of a line by this, also for icons.
+                // Line placement scales the minimum line length by this, also for icons.
                 'text-size': 4,
                 'icon-image': 'chevron',
                 'icon-size': 0.2,

@@ -1,20 +1,22 @@
-import type { OfflineRegion } from '../../model/region';
 import type { Track } from '../../model/track';
 import type { Waypoint } from '../../model/waypoint';
 import type { InputFile } from '../../ports/files';
-import type { BackupArchive } from '../../services/backup/BackupArchive';
-import { createBackup } from '../../services/backup/createBackup';
-import type { RestoreMode } from '../../services/backup/RestoreService';
-import { syncLayoutDirection } from '../../services/settings/syncLayoutDirection';
+import { openBackupArchive } from '../../services/backup/BackupArchive';
 import { createThunk } from '../createThunk';
 import { closeSheet, openSheet } from '../uiSlice';
-import { completeOnboarding } from './settings';
+import { completeOnboarding } from './onboarding';
 
 export const importFiles = createThunk(async ({ dispatch, services }, files: InputFile[]) => {
     const { operations, importer, waypoints } = services;
     const summary = await operations.runOperation('import', (task) =>
         importer.importFiles(files, task),
     );
+    const mayBeBackup = files.length === 1 && summary.failures[0]?.reason === 'notGpx';
+    const archive = mayBeBackup && (await openBackupArchive(files[0]).catch(() => null));
+    if (archive) {
+        dispatch(openSheet({ type: 'restore', archive }));
+        return;
+    }
     if (summary.tracks + summary.waypoints > 0)
         await dispatch(completeOnboarding({ withSample: false }));
     dispatch(openSheet({ type: 'importSummary', summary }));
@@ -43,30 +45,3 @@ export const exportWaypoints = createThunk(async ({ services }, waypoints: Waypo
         ),
     );
 });
-
-export const shareBackup = createThunk(async ({ services }) => {
-    await services.files.shareFile(
-        await services.operations.runOperation('backup', (task) => createBackup(services, task)),
-    );
-});
-
-export const restoreBackup = createThunk(
-    async ({ dispatch, services }, archive: BackupArchive, mode: RestoreMode) => {
-        const { operations, restorer } = services;
-        const summary = await operations.runOperation('restore', (task) =>
-            restorer.restoreArchive(archive, mode, task),
-        );
-
-        await dispatch(completeOnboarding({ withSample: false }));
-        dispatch(openSheet({ type: 'restoreSummary', summary }));
-    },
-);
-
-/** The reload that a restored language may need waits until the summary has been read. */
-export const finishRestore = createThunk(
-    async ({ dispatch, services }, regionsToDownload: OfflineRegion[]) => {
-        dispatch(closeSheet());
-        for (const { id } of regionsToDownload) await services.regions.resumeRegion(id);
-        await syncLayoutDirection(services);
-    },
-);

@@ -1,0 +1,4 @@
+/** Keeps coordinates and signed numbers in order inside right-to-left text. */
+export function isolateLeftToRight(text: string): string {
+    return `\u2066${text}\u2069`;
+}
