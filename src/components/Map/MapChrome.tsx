@@ -1,20 +1,26 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapStyle } from '../../model/settings';
 import { Card } from '../Layout/Layout';
-import { StatusBarScrim } from './StatusBarScrim';
+import { MapStatusBar } from './MapStatusBar';
 import { styles } from './style';
 
+interface Props {
+    bottomInset: number;
+    /** Overrides the style from the settings. */
+    mapStyle?: MapStyle;
+    children: ReactNode;
+}
+
 /** Lays controls out over a full-screen map. Touches between them reach the map. */
-export function MapChrome({ bottomInset, children }: { bottomInset: number; children: ReactNode }) {
+export function MapChrome({ bottomInset, mapStyle, children }: Props) {
     const insets = useSafeAreaInsets();
     return (
-        <>
-            <StatusBarScrim />
-            <View style={[styles.chrome, { marginTop: insets.top, marginBottom: bottomInset }]}>
-                {children}
-            </View>
-        </>
+        <View style={[styles.chrome, { marginTop: insets.top, marginBottom: bottomInset }]}>
+            <MapStatusBar mapStyle={mapStyle} />
+            {children}
+        </View>
     );
 }
 

@@ -5,14 +5,6 @@ import { FILL_PARENT, FLOATING_SHADOW, SPACING } from '../../theme/metrics';
 export const styles = StyleSheet.create({
     canvas: FILL_PARENT,
     nonInteractive: { pointerEvents: 'none' },
-    statusBarScrim: {
-        position: 'absolute',
-        top: 0,
-        start: 0,
-        end: 0,
-        opacity: 0.7,
-        pointerEvents: 'none',
-    },
     chrome: {
         flex: 1,
         gap: SPACING.sm,

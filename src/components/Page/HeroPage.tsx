@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Bounds } from '../../geo/bounds';
@@ -9,12 +9,12 @@ import { SPACING } from '../../theme/metrics';
 import { createDotOverlay } from '../Map/layers/trackOverlays';
 import { MapCanvas } from '../Map/MapCanvas';
 import { MapCredit } from '../Map/MapCredit';
-import { StatusBarScrim } from '../Map/StatusBarScrim';
+import { MapStatusBar } from '../Map/MapStatusBar';
 import { useWaypointOverlay } from '../Map/useLibraryOverlays';
 import { useMapController } from '../Map/useMapController';
 import { useQueryBounds } from '../Map/useQueryBounds';
 import { BackButton } from './Page';
-import { HERO_HEIGHT, useStyles } from './style';
+import { HERO_HEIGHT, HERO_OVERLAP, useStyles } from './style';
 
 interface Props {
     bounds: Bounds;
@@ -27,6 +27,7 @@ interface Props {
 export function HeroPage({ bounds, trackOverlay, markedPosition, children }: Props) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
+    const [isHeroInView, setIsHeroInView] = useState(true);
     const map = useMapController({
         bounds,
         padding: { top: insets.top + 32, bottom: 68, horizontal: 72 },
@@ -39,7 +40,14 @@ export function HeroPage({ bounds, trackOverlay, markedPosition, children }: Pro
     ];
     return (
         <View style={styles.page}>
-            <ScrollView bounces={false} contentContainerStyle={{ paddingBottom: insets.bottom }}>
+            <ScrollView
+                bounces={false}
+                scrollEventThrottle={16}
+                onScroll={({ nativeEvent }) =>
+                    setIsHeroInView(nativeEvent.contentOffset.y < HERO_HEIGHT - HERO_OVERLAP)
+                }
+                contentContainerStyle={{ paddingBottom: insets.bottom }}
+            >
                 <View style={{ height: HERO_HEIGHT + insets.top }}>
                     <MapCanvas controller={map} overlays={overlays} isStatic />
                     <View style={styles.heroCredit}>
@@ -48,7 +56,11 @@ export function HeroPage({ bounds, trackOverlay, markedPosition, children }: Pro
                 </View>
                 <View style={[styles.content, styles.heroContent]}>{children}</View>
             </ScrollView>
-            <StatusBarScrim />
+            {isHeroInView ? (
+                <MapStatusBar />
+            ) : (
+                <View style={[styles.statusBarBackground, { height: insets.top }]} />
+            )}
             <View style={[styles.floatingBack, { top: insets.top + SPACING.md }]}>
                 <BackButton />
             </View>

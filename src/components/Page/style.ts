@@ -2,7 +2,7 @@ import { createStyleHook } from '../../theme/createStyleHook';
 import { SPACING } from '../../theme/metrics';
 
 export const HERO_HEIGHT = 280;
-const HERO_OVERLAP = 28;
+export const HERO_OVERLAP = 28;
 
 export const useStyles = createStyleHook((colors) => ({
     page: { flex: 1, backgroundColor: colors.background },
@@ -20,6 +20,13 @@ export const useStyles = createStyleHook((colors) => ({
         start: SPACING.lg,
         end: SPACING.lg,
         bottom: HERO_OVERLAP + SPACING.xs,
+    },
+    statusBarBackground: {
+        position: 'absolute',
+        top: 0,
+        start: 0,
+        end: 0,
+        backgroundColor: colors.background,
     },
     floatingBack: { position: 'absolute', start: SPACING.md },
 }));

@@ -76,7 +76,7 @@ export function RegionEditorScreen({
                     isRotateEnabled={false}
                     onUserGesture={() => (hasUserMovedRef.current = true)}
                 />
-                <MapChrome bottomInset={insets.bottom}>
+                <MapChrome bottomInset={insets.bottom} mapStyle={mapStyle}>
                     <MapHeader title={t('regions.add')} subtitle={t('regions.frameHint')} />
                     <View style={styles.frame} onLayout={onLayout} />
                     {viewport && (
