@@ -1,6 +1,6 @@
-import { expect, test } from './fixtures';
 import { HUT_APPROACH_GPX, TRUNCATED_GPX, VALLEY_ROUTE_GPX } from '../support/gpxFiles';
 import { captureScreen } from './captureScreen';
+import { expect, test } from './fixtures';
 
 test('empty lists, settings and help', async ({ app }) => {
     await app.startEmpty({});
@@ -53,6 +53,7 @@ test('tracks, files and backup', async ({ app }) => {
     await app.chooseFiles('backup.chooseFile', { [backup.name]: backup.content });
     await captureScreen(app, 'tracks-07-restore');
     await app.tapRow('backup.mergeHint');
+    await expect(app.getByRole('button', 'common.done')).toBeInViewport();
     await captureScreen(app, 'tracks-08-restored');
 });
 
@@ -70,6 +71,12 @@ test('waypoints, weather and compass', async ({ app }) => {
     await captureScreen(app, 'waypoints-04-weather-offline');
     await app.updatePhone({ isOnline: true });
     await captureScreen(app, 'waypoints-05-weather');
+    await app.page.locator('[aria-expanded]').nth(1).click();
+    await app.page
+        .getByText(/^UV \d/)
+        .nth(3)
+        .scrollIntoViewIfNeeded();
+    await captureScreen(app, 'waypoints-05-weather-hours');
     await app.getText('about.weatherCredit').scrollIntoViewIfNeeded();
     await captureScreen(app, 'waypoints-06-weather-end');
     await app.tap('common.back');

@@ -1,5 +1,5 @@
-import { expect, test } from './fixtures';
 import { captureScreen } from './captureScreen';
+import { expect, test } from './fixtures';
 
 test('styles and offline areas', async ({ app }) => {
     await app.startWithSample({});

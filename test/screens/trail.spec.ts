@@ -1,6 +1,6 @@
 import { ALL_PERMISSIONS } from '../../dev/standIns/SimulatedPhone';
-import { expect, test } from './fixtures';
 import { captureScreen } from './captureScreen';
+import { expect, test } from './fixtures';
 
 const TOMORROW_MORNING_MS = new Date().setUTCHours(24 + 8, 0, 0, 0);
 
@@ -10,6 +10,7 @@ test('first launch and a guided hike', async ({ app }) => {
     await captureScreen(app, 'trail-01-welcome');
     await app.tap('welcome.loadSample');
     await expect(app.statsBar).toBeVisible();
+    await expect.poll(() => app.map.measureBlankFraction()).toBeLessThan(0.02);
     await captureScreen(app, 'trail-02-map');
     await app.tap('recording.record');
     await captureScreen(app, 'trail-03-permission');
