@@ -13,7 +13,7 @@ async function loadLicences() {
     const { default: groups } = await import('../../../assets/licences.json');
     return groups
         .flatMap(({ packages, ...licence }) => packages.map((name) => ({ name, ...licence })))
-        .sort((first, second) => (first.name < second.name ? -1 : 1));
+        .sort((first, second) => (first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1));
 }
 
 export function LicencesScreen() {
