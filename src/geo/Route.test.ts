@@ -21,3 +21,17 @@ test('a route without heights has no profile', () => {
     ]);
     expect([flatRoute.hasElevation, flatRoute.getProfile(false).elevationsM]).toEqual([false, []]);
 });
+
+test('the climb between two heights is spread over the points that have none', () => {
+    const sparseRoute = Route.fromPoints(
+        [900, null, null, null, 2100, null, 1500].map((eleM, index) => ({
+            lat: 46 + index / 100,
+            lon: 8,
+            eleM,
+        })),
+    );
+    expect(sparseRoute.getClimb(sparseRoute.lengthM / 2, sparseRoute.lengthM)).toEqual({
+        ascentM: expect.closeTo(300),
+        descentM: expect.closeTo(600),
+    });
+});

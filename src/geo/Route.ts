@@ -43,6 +43,7 @@ export class Route {
         const statistics = createStatistics();
         let x = points[0].lon;
         let lastEleM = NaN;
+        let lastEleIndex: number | null = null;
         points.forEach(({ lat, lon, eleM = null }, index) => {
             accumulatePoint(statistics, { lat, lon, eleM, segment: 0, timeMs: null });
             x = unwrapDegrees(lon, x);
@@ -53,6 +54,10 @@ export class Route {
             route.eleM[index] = lastEleM;
             route.ascentM[index] = statistics.ascentM;
             route.descentM[index] = statistics.descentM;
+            if (eleM === null) return;
+            if (lastEleIndex !== null && lastEleIndex < index - 1)
+                route.interpolateHeights(lastEleIndex, index);
+            lastEleIndex = index;
         });
         return route;
     }
@@ -119,6 +124,19 @@ export class Route {
             profile.elevationsM.push(eleM);
         }
         return profile;
+    }
+
+    /** Spreads the climb between two points over the points between them, which have no height. */
+    private interpolateHeights(startIndex: number, endIndex: number): void {
+        const { alongM } = this;
+        const lengthM = alongM[endIndex] - alongM[startIndex];
+        if (lengthM === 0) return;
+        for (const column of [this.eleM, this.ascentM, this.descentM]) {
+            for (let index = startIndex + 1; index < endIndex; index++) {
+                const fraction = (alongM[index] - alongM[startIndex]) / lengthM;
+                column[index] = interpolate(column[startIndex], column[endIndex], fraction);
+            }
+        }
     }
 
     private getCoordinateAt(alongM: number): Coordinate {
