@@ -9,7 +9,7 @@ export function createStore(services: Services) {
         middleware: (getDefaultMiddleware) =>
             getDefaultMiddleware({
                 thunk: { extraArgument: services },
-                // Both checks would walk thousands of waypoints on every fix.
+                // The restore sheet's archive holds a function and thousands of records.
                 immutableCheck: false,
                 serializableCheck: false,
             }),

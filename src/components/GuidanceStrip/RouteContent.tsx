@@ -17,11 +17,15 @@ interface Props {
 }
 
 const MIN_EXPANDED_SCREEN_HEIGHT = 760;
+/** On a shorter screen the full outlook would push the strip's buttons out of view. */
+const MIN_FULL_OUTLOOK_SCREEN_HEIGHT = 640;
 
 export function RouteContent({ guidance, mapBearingDeg }: Props) {
     const { t } = useTranslation();
     const styles = useStyles();
-    const isTallScreen = useSafeAreaFrame().height >= MIN_EXPANDED_SCREEN_HEIGHT;
+    const { height } = useSafeAreaFrame();
+    const isTallScreen = height >= MIN_EXPANDED_SCREEN_HEIGHT;
+    const showsFullOutlook = height >= MIN_FULL_OUTLOOK_SCREEN_HEIGHT;
     // The alarm starts folded, because the hiker then needs the map.
     const [expansion, setExpansion] = useState({ normal: isTallScreen, alarm: false });
     const appearance = guidance.state === 'offRoute' ? 'alarm' : 'normal';
@@ -37,7 +41,9 @@ export function RouteContent({ guidance, mapBearingDeg }: Props) {
     );
     const details = isExpanded && (
         <Column gap="sm" style={appearance === 'alarm' && styles.alarmDetails}>
-            <RouteOutlook guidance={guidance} />
+            {(showsFullOutlook || appearance === 'normal') && (
+                <RouteOutlook guidance={guidance} showsChart={showsFullOutlook} />
+            )}
             <RouteControls isPaused={guidance.isPaused} />
             {appearance === 'normal' && <ReturnRow />}
         </Column>

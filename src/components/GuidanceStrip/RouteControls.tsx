@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useToggleGuard } from '../../hooks/useToggleGuard';
 import { useRunAction } from '../../providers/runtime';
 import { useAppDispatch } from '../../store/hooks';
 import { openSheet } from '../../store/uiSlice';
@@ -12,6 +13,7 @@ export function RouteControls({ isPaused }: { isPaused: boolean }) {
     const { t } = useTranslation();
     const dispatch = useAppDispatch();
     const runAction = useRunAction();
+    const reverseGuidance = useToggleGuard(() => runAction(({ hike }) => hike.reverseGuidance()));
     return (
         <Row>
             <Row fill wrap>
@@ -21,7 +23,7 @@ export function RouteControls({ isPaused }: { isPaused: boolean }) {
                     variant="tonal"
                     icon="swap-vertical"
                     label={t('guidance.reverse')}
-                    onPress={() => runAction(({ hike }) => hike.reverseGuidance())}
+                    onPress={reverseGuidance}
                 />
                 <StopGuidanceButton />
             </Row>

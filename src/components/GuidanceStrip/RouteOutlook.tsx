@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useGuidanceRouteIndex } from '../../hooks/useGuidanceRouteIndex';
 import { useWaypointsInBounds } from '../../hooks/useWaypointsInBounds';
@@ -18,20 +17,18 @@ import { IconText } from '../Icon/IconText';
 import { Row } from '../Layout/Layout';
 import { useStyles } from './style';
 
-/** On a shorter screen the chart would push the strip's buttons out of view. */
-const MIN_CHART_SCREEN_HEIGHT = 640;
-
 /** The current position on the elevation profile, the next waypoint and the sunset. */
 export function RouteOutlook({
     guidance: { reversed, progressM, nearestPoint },
+    showsChart,
 }: {
     guidance: RouteGuidanceStatus;
+    showsChart: boolean;
 }) {
     const { t } = useTranslation();
     const styles = useStyles();
     const formatter = useFormatter();
     const nowMs = useCurrentTime(60_000);
-    const showsChart = useSafeAreaFrame().height >= MIN_CHART_SCREEN_HEIGHT;
     const index = useGuidanceRouteIndex();
     const { waypoints } = useWaypointsInBounds(
         useMemo(() => index && getWaypointSearchBounds(index), [index]),

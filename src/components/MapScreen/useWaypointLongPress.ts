@@ -52,9 +52,10 @@ export function useWaypointLongPress(
                     : openSheet({ type: 'newWaypoint', position, name: '' }),
             );
         })
-        .onUpdate((event) =>
-            setDraggedWaypoint(press?.waypoint && { ...press.waypoint, ...getDragPosition(event) }),
-        )
+        .onUpdate((event) => {
+            if (press?.waypoint)
+                setDraggedWaypoint({ ...press.waypoint, ...getDragPosition(event) });
+        })
         // From the event, because the last update may not have been rendered yet.
         .onEnd(
             (event, isCompleted) => void finishPress(isCompleted ? getDragPosition(event) : null),

@@ -1,3 +1,4 @@
+import { useToggleGuard } from '../../hooks/useToggleGuard';
 import { useRunAction } from '../../providers/runtime';
 import { useAppDispatch } from '../../store/hooks';
 import { requestLocationIntent } from '../../store/thunks/locationIntents';
@@ -7,21 +8,17 @@ import { IconButton } from '../Button/IconButton';
 export function PauseButton({ isPaused, label }: { isPaused: boolean; label: string }) {
     const dispatch = useAppDispatch();
     const runAction = useRunAction();
-    return isPaused ? (
+    const togglePause = useToggleGuard(() =>
+        isPaused
+            ? dispatch(requestLocationIntent({ type: 'resume' }))
+            : runAction(({ hike }) => hike.setPaused(true)),
+    );
+    return (
         <IconButton
-            key="resume"
-            variant="selected"
-            icon="play"
+            variant={isPaused ? 'selected' : 'tonal'}
+            icon={isPaused ? 'play' : 'pause'}
             label={label}
-            onPress={() => dispatch(requestLocationIntent({ type: 'resume' }))}
-        />
-    ) : (
-        <IconButton
-            key="pause"
-            variant="tonal"
-            icon="pause"
-            label={label}
-            onPress={() => runAction(({ hike }) => hike.setPaused(true))}
+            onPress={togglePause}
         />
     );
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getBounds } from '../../geo/bounds';
 import { offsetPosition } from '../../geo/sphere';
@@ -25,8 +25,11 @@ import { WeatherCharts } from './WeatherCharts';
 
 const HERO_RADIUS_M = 400;
 
-export function WeatherScreen({ route }: StackScreenProps<'Weather'>) {
+export function WeatherScreen({ route, navigation }: StackScreenProps<'Weather'>) {
     const waypoint = useWaypoint(route.params.waypointId);
+    useEffect(() => {
+        if (waypoint === null) navigation.goBack();
+    }, [waypoint, navigation]);
     return waypoint && <WaypointWeather waypoint={waypoint} />;
 }
 

@@ -1,10 +1,21 @@
 import type { Track } from '../../model/track';
 import type { Waypoint } from '../../model/waypoint';
 import type { InputFile } from '../../ports/files';
-import { openBackupArchive } from '../../services/backup/BackupArchive';
+import { type BackupArchive, openBackupArchive } from '../../services/backup/BackupArchive';
+import { BackupError } from '../../services/backup/backupFormat';
 import { createThunk } from '../createThunk';
 import { closeSheet, openSheet } from '../uiSlice';
 import { completeOnboarding } from './onboarding';
+
+/** Rejects only for a backup of a newer version, which has a message of its own. */
+async function openIfBackup(file: InputFile): Promise<BackupArchive | null> {
+    try {
+        return await openBackupArchive(file);
+    } catch (error) {
+        if (error instanceof BackupError && error.reason === 'newer') throw error;
+        return null;
+    }
+}
 
 export const importFiles = createThunk(async ({ dispatch, services }, files: InputFile[]) => {
     const { operations, importer, waypoints } = services;
@@ -12,7 +23,7 @@ export const importFiles = createThunk(async ({ dispatch, services }, files: Inp
         importer.importFiles(files, task),
     );
     const mayBeBackup = files.length === 1 && summary.failures[0]?.reason === 'notGpx';
-    const archive = mayBeBackup && (await openBackupArchive(files[0]).catch(() => null));
+    const archive = mayBeBackup && (await openIfBackup(files[0]));
     if (archive) {
         dispatch(openSheet({ type: 'restore', archive }));
         return;
