@@ -39,6 +39,7 @@ test('first launch and a guided hike', async ({ app }) => {
     await captureScreen(app, 'trail-10-off-route');
     await app.tap('guidance.expand');
     await captureScreen(app, 'trail-11-off-route-open');
+    await expect(app.getByRole('button', 'guidance.stop')).toBeInViewport({ ratio: 1 });
     await app.callSimulator('updateState', { detour: null });
     await app.advanceTime(100);
     await app.callSimulator('updateState', { signal: 'weak' });

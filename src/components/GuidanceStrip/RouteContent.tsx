@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { RouteGuidanceStatus } from '../../services/guidance/guidanceStatus';
 import { IconButton } from '../Button/IconButton';
 import { Column, Row } from '../Layout/Layout';
@@ -23,6 +24,10 @@ const MIN_FULL_OUTLOOK_SCREEN_HEIGHT = 640;
 export function RouteContent({ guidance, mapBearingDeg }: Props) {
     const { t } = useTranslation();
     const styles = useStyles();
+    const alarmDetailsStyle = [
+        styles.alarmDetails,
+        useIsNarrowScreen() && styles.narrowAlarmDetails,
+    ];
     const { height } = useSafeAreaFrame();
     const isTallScreen = height >= MIN_EXPANDED_SCREEN_HEIGHT;
     const showsFullOutlook = height >= MIN_FULL_OUTLOOK_SCREEN_HEIGHT;
@@ -40,7 +45,7 @@ export function RouteContent({ guidance, mapBearingDeg }: Props) {
         />
     );
     const details = isExpanded && (
-        <Column gap="sm" style={appearance === 'alarm' && styles.alarmDetails}>
+        <Column gap="sm" style={appearance === 'alarm' && alarmDetailsStyle}>
             {(showsFullOutlook || appearance === 'normal') && (
                 <RouteOutlook guidance={guidance} showsChart={showsFullOutlook} />
             )}

@@ -15,6 +15,8 @@ export const useStyles = createStyleHook((colors) => ({
         borderRadius: RADIUS.button,
         backgroundColor: colors.card,
     },
+    // Takes back the padding of `alarmDetails`, so that the controls still fit one row.
+    narrowAlarmDetails: { marginHorizontal: -SPACING.sm, marginBottom: -SPACING.sm },
     returnLabel: { paddingStart: SPACING.xs, paddingEnd: SPACING.md },
     // Without a basis, Yoga measures a row of growing children at full width and always wraps it.
     returnButtons: { flexGrow: 1, flexBasis: 220 },
