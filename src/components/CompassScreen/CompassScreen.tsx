@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useHeading } from '../../hooks/useHeading';
+import { useSignal } from '../../hooks/useSignal';
 import { useFormatter } from '../../providers/runtime';
 import type { TargetGuidanceStatus } from '../../services/guidance/guidanceStatus';
 import { useAppSelector } from '../../store/hooks';
@@ -56,7 +57,7 @@ export function CompassScreen() {
 function TargetSection({ guidance }: { guidance: TargetGuidanceStatus }) {
     const { t } = useTranslation();
     const formatter = useFormatter();
-    const warning = useGuidanceWarning(guidance);
+    const warning = useGuidanceWarning(guidance, useSignal(guidance.lastFixAtMs));
     const { name, state, bearingDeg, remainingM } = guidance;
     return (
         <Section title={name}>

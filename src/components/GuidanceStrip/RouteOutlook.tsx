@@ -33,7 +33,10 @@ export function RouteOutlook({
     const { waypoints } = useWaypointsInBounds(
         useMemo(() => index && getWaypointSearchBounds(index), [index]),
     );
-    const profile = useMemo(() => index?.route.getProfile(reversed), [index, reversed]);
+    const profile = useMemo(
+        () => showsChart && index?.route.getProfile(reversed),
+        [showsChart, index, reversed],
+    );
     const routeWaypoints = useMemo(
         () => (index ? listRouteWaypoints(index, waypoints, reversed) : []),
         [index, waypoints, reversed],
@@ -43,7 +46,7 @@ export function RouteOutlook({
 
     return (
         <>
-            {showsChart && profile && (
+            {profile && (
                 <ElevationChart profile={profile} height={48} markerDistanceM={progressM} />
             )}
             <Row wrap spread style={styles.summary}>

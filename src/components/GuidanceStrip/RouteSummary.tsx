@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useSignal } from '../../hooks/useSignal';
 import { useFormatter } from '../../providers/runtime';
 import { getDaylightOutlook } from '../../services/guidance/daylight';
 import type { RouteGuidanceStatus } from '../../services/guidance/guidanceStatus';
@@ -18,8 +18,6 @@ function useRouteStatus(guidance: RouteGuidanceStatus): StatusPillProps {
     const { t } = useTranslation();
     const formatter = useFormatter();
     const { offRouteThresholdM } = useAppSelector(selectSettings);
-    const warning = useGuidanceWarning(guidance);
-    if (warning) return warning;
     if (guidance.state === 'approaching' || guidance.offRouteM === null)
         return { tone: 'neutral', icon: 'bell-sleep-outline', text: t('guidance.approaching') };
     const distance = formatter.formatDistance(guidance.offRouteM).text;
@@ -38,7 +36,10 @@ export function RouteSummary({
     const { t } = useTranslation();
     const styles = useStyles();
     const formatter = useFormatter();
-    const nowMs = useCurrentTime();
+    const signal = useSignal(guidance.lastFixAtMs);
+    const warning = useGuidanceWarning(guidance, signal);
+    const routeStatus = useRouteStatus(guidance);
+    const { nowMs } = signal;
     const { remainingM, remainingAscentM, nearestPoint } = guidance;
     const isOnTrail = guidance.state === 'onRoute';
     const isApproaching = guidance.state === 'approaching' && guidance.lastFixAtMs !== null;
@@ -62,7 +63,7 @@ export function RouteSummary({
                     meaning={isApproaching ? 'toTrail' : 'remaining'}
                     distanceM={isApproaching ? guidance.offRouteM : remainingM}
                 />
-                <StatusPill {...useRouteStatus(guidance)} />
+                <StatusPill {...(warning ?? routeStatus)} />
             </Row>
             <Row style={styles.summary}>
                 <AppText fill variant="small" color="secondaryText">

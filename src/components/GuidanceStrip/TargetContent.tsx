@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSignal } from '../../hooks/useSignal';
 import { useFormatter } from '../../providers/runtime';
 import type { TargetGuidanceStatus } from '../../services/guidance/guidanceStatus';
 import { AppText } from '../AppText/AppText';
@@ -66,7 +67,7 @@ export function TargetContent({
 
 function TargetStatus({ guidance }: { guidance: TargetGuidanceStatus }) {
     const formatter = useFormatter();
-    const warning = useGuidanceWarning(guidance);
+    const warning = useGuidanceWarning(guidance, useSignal(guidance.lastFixAtMs));
     if (warning) return <StatusPill {...warning} />;
     if (guidance.bearingDeg === null) return null;
     return (
