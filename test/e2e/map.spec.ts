@@ -116,3 +116,11 @@ test('a link without coordinates shows a message', async ({ app }) => {
     await app.openLink('geo:0,0?q=Triglav');
     await expect(app.getText('pin.badLink')).toBeVisible();
 });
+
+test('a link waits until the waypoint that is being typed is saved', async ({ app }) => {
+    await app.page.mouse.click(195, 180, { delay: LONG_PRESS_MS });
+    await app.fillField('common.name', 'Spring');
+    await app.openLink('geo:45.46,14.02');
+    await app.tap('common.save');
+    await expect(app.sheet).toContainText('45.46000, 14.02000');
+});
