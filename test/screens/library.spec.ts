@@ -55,6 +55,13 @@ test('tracks, files and backup', async ({ app }) => {
     await app.tapRow('backup.mergeHint');
     await expect(app.getByRole('button', 'common.done')).toBeInViewport();
     await captureScreen(app, 'tracks-08-restored');
+    await app.tap('common.done');
+    // A real operation would finish before the capture.
+    await app.page.evaluate(async () => {
+        const { events } = await window.simulator.getCoreServices();
+        events.emit('operationChanged', { kind: 'backup', progress: 0.4 });
+    });
+    await captureScreen(app, 'tracks-09-progress');
 });
 
 test('waypoints, weather and compass', async ({ app }) => {

@@ -17,6 +17,7 @@ test('styles and offline areas', async ({ app }) => {
     await app.tap('regions.useDefaultStyle');
     await captureScreen(app, 'maps-04-frame');
     await app.tap('common.continue');
+    await captureScreen(app, 'maps-04-name');
     await app.tap('regions.download');
     await expect(app.getText('regions.state.downloading')).toBeVisible();
     await app.page.waitForTimeout(3000);
@@ -55,8 +56,19 @@ test('menu, tools and planner', async ({ app }) => {
         [0.65, 0.45],
         [0.85, 0.25],
     ];
-    await app.map.clickPoints(fractions.map(([x, y]) => ({ x: x * width, y: y * height })));
+    const points = fractions.map(([x, y]) => ({ x: x * width, y: y * height }));
+    await app.map.clickPoints(points);
     await captureScreen(app, 'plan-04-vertices');
     await app.tap('planner.profile');
     await captureScreen(app, 'plan-05-profile');
+    await app.tap('planner.save');
+    await captureScreen(app, 'plan-06-name');
+    await app.closeSheet();
+    await app.tap('common.back');
+    await captureScreen(app, 'plan-07-discard');
+    await app.tap('common.discard');
+    await app.openTool('planner.title.measure');
+    await app.map.waitUntilIdle();
+    await app.map.clickPoints(points);
+    await captureScreen(app, 'plan-08-measure');
 });

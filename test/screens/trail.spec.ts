@@ -2,6 +2,7 @@ import { ALL_PERMISSIONS } from '../../dev/standIns/SimulatedPhone';
 import { captureScreen } from './captureScreen';
 import { expect, test } from './fixtures';
 
+const DISTANT_POSITION = { lat: 45.5, lon: 14.1 };
 const TOMORROW_MORNING_MS = new Date().setUTCHours(24 + 8, 0, 0, 0);
 
 test('first launch and a guided hike', async ({ app }) => {
@@ -62,6 +63,37 @@ test('first launch and a guided hike', async ({ app }) => {
     await captureScreen(app, 'trail-17-save');
     await app.tap('common.discard');
     await captureScreen(app, 'trail-18-confirm');
+});
+
+test('far from the trail', async ({ app }) => {
+    await app.startWithSample();
+    await app.tap('recording.record');
+    await app.tap('common.done');
+    await app.advanceTime(60);
+    await app.tap('recording.stop');
+    await app.tap('common.save');
+    await app.tap('common.dismiss');
+    await app.callSimulator('placeHiker', DISTANT_POSITION);
+    await app.advanceTime(20);
+    await app.tap('map.menu');
+    await app.tap('guidance.retrace');
+    await captureScreen(app, 'far-01-distant-recording');
+    await app.closeSheet();
+    await app.openSampleTrack();
+    await app.tap('tracks.follow');
+    await expect(app.strip).toBeVisible();
+    // The simulator moves the hiker to the start of new guidance; without a signal the app misses that.
+    await app.callSimulator('updateState', { signal: 'lost' });
+    await app.advanceTime(1);
+    await app.callSimulator('placeHiker', DISTANT_POSITION);
+    await app.callSimulator('updateState', { signal: 'good' });
+    await app.advanceTime(5);
+    await expect(app.getText('guidance.approaching')).toBeVisible();
+    await captureScreen(app, 'far-02-approaching');
+    const expandButton = app.getByRole('button', 'guidance.expand');
+    if (await expandButton.isVisible()) await expandButton.click();
+    await app.tap('guidance.stop');
+    await captureScreen(app, 'far-03-undo');
 });
 
 test('permission states and failures', async ({ app }) => {
