@@ -1,9 +1,10 @@
 import JSZip from 'jszip';
+import { createInputFile } from '../../dev/node/createInputFile';
 import { openBackupArchive } from '../../src/services/backup/BackupArchive';
 import { createBackup } from '../../src/services/backup/createBackup';
 import { LongTask } from '../../src/services/LongTask';
 import { HUT_APPROACH_GPX, VALLEY_ROUTE_GPX } from '../support/gpxFiles';
-import { createInputFile, importFiles, readLibrary } from '../support/inputFiles';
+import { importFiles, readLibrary } from '../support/inputFiles';
 import { PATHS } from '../support/paths';
 import { flushAsyncWork, ORIGIN, TestHiker } from '../support/TestHiker';
 import { REGION } from '../support/tiles';
@@ -28,7 +29,7 @@ async function createTargetPhone() {
 beforeEach(createTargetPhone);
 
 async function restoreBackup(mode, bytes = backup) {
-    const archive = await openBackupArchive(createInputFile('backup.zip', bytes));
+    const archive = await openBackupArchive(createInputFile(bytes, 'backup.zip'));
     return target.services.restorer.restoreArchive(archive, mode, LongTask.create());
 }
 

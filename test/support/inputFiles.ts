@@ -1,13 +1,9 @@
+import { createInputFile } from '../../dev/node/createInputFile';
 import { LongTask } from '../../src/services/LongTask';
-
-export function createInputFile(name, content) {
-    const bytes = new Uint8Array(Buffer.from(content));
-    return { name, sizeBytes: bytes.length, readBytes: async () => bytes };
-}
 
 export function importFiles(services, contentByName, task = LongTask.create()) {
     const files = Object.entries(contentByName).map(([name, content]) =>
-        createInputFile(name, content),
+        createInputFile(content, name),
     );
     return services.importer.importFiles(files, task);
 }

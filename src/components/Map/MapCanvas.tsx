@@ -4,13 +4,12 @@ import type { Viewport } from '../../geo/viewport';
 import type { MapStyle } from '../../model/settings';
 import type { MapOverlay } from '../../ports/mapView';
 import { useViewPorts } from '../../providers/runtime';
-import { useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/selectors';
 import { LeftToRight } from '../Layout/Layout';
 import { GRID_BACKGROUND } from './layers/baseLayers';
 import { MAP_IMAGES } from './layers/mapImages';
 import { styles } from './style';
 import type { MapController } from './useMapController';
+import { useMapStyle } from './useMapStyle';
 import { useMapTiles } from './useMapTiles';
 
 interface Props {
@@ -48,8 +47,7 @@ function SizedMap({
 }: Props & { viewport: Viewport }) {
     const { t } = useTranslation();
     const { MapView } = useViewPorts();
-    const settings = useAppSelector(selectSettings);
-    const tiles = useMapTiles(props.mapStyle ?? settings.mapStyle, viewport);
+    const tiles = useMapTiles(useMapStyle(props.mapStyle), viewport);
     const { handleRef, onCameraMove, onCameraIdle } = controller.canvasBindings;
     return (
         <MapView

@@ -3,22 +3,16 @@ import { isolateLeftToRight } from '../../i18n/isolateLeftToRight';
 import type { MapStyle } from '../../model/settings';
 import { useRunAction, useServices } from '../../providers/runtime';
 import { getMapCredits } from '../../services/tiles/tileProviders';
-import { useAppSelector } from '../../store/hooks';
-import { selectSettings } from '../../store/selectors';
 import { AppText } from '../AppText/AppText';
 import { LeftToRight } from '../Layout/Layout';
 import { styles } from './style';
+import { useMapStyle } from './useMapStyle';
 
 /** Providers prescribe the wording of their credit, so it is not translated. */
 export function MapCredit({ viewport, mapStyle }: { viewport: Viewport; mapStyle?: MapStyle }) {
     const { clock } = useServices();
     const runAction = useRunAction();
-    const settings = useAppSelector(selectSettings);
-    const credits = getMapCredits(
-        mapStyle ?? settings.mapStyle,
-        viewport.getBounds(),
-        clock.getTimeMs(),
-    );
+    const credits = getMapCredits(useMapStyle(mapStyle), viewport.getBounds(), clock.getTimeMs());
     return (
         <LeftToRight style={styles.credit}>
             {credits.map(({ text, url }) => (

@@ -5,6 +5,7 @@ import { selectTrackPoints } from '../../storage/trackPoints';
 import { selectTrack } from '../../storage/tracks';
 import type { CoreContext } from '../context';
 import type { HikeService } from '../hike/HikeService';
+import type { GuidanceStatus } from './guidanceStatus';
 import { RouteGuidance, type RouteOptions } from './RouteGuidance';
 import { type GuidanceTarget, TargetGuidance } from './TargetGuidance';
 
@@ -48,12 +49,8 @@ export class GuidanceLauncher {
 
     /** A go-to that is already running continues, so that Undo still restores what it replaced. */
     navigateToTarget(target: GuidanceTarget): Promise<void> {
-        const { status } = this.hike.guide;
-        const isRunning =
-            status?.mode === 'direct' &&
-            status.subjectId === target.subjectId &&
-            status.state !== 'arrived' &&
-            isSamePosition(status.target, target);
+        const status = this.findUnfinishedStatus(target.subjectId);
+        const isRunning = status?.mode === 'direct' && isSamePosition(status.target, target);
         if (isRunning) return this.hike.setPaused(false);
         return this.hike.replaceGuidance(
             TargetGuidance.create(target, this.context.clock.getTimeMs()),
@@ -101,17 +98,18 @@ export class GuidanceLauncher {
         options: RouteOptions,
     ): Promise<void> {
         const { hike } = this;
-        const { status } = hike.guide;
-        const isRunning =
-            status?.mode === options.mode &&
-            status.subjectId === options.subjectId &&
-            status.state !== 'arrived';
-        if (!isRunning) {
+        const status = this.findUnfinishedStatus(options.subjectId);
+        if (status?.mode !== options.mode) {
             return hike.replaceGuidance(
                 RouteGuidance.create(await loadRoute(), options, this.context.clock.getTimeMs()),
             );
         }
         if (status.reversed !== options.reversed) await hike.reverseGuidance();
         if (status.isPaused) await hike.setPaused(false);
+    }
+
+    private findUnfinishedStatus(subjectId: string | null): GuidanceStatus | null {
+        const { status } = this.hike.guide;
+        return status?.subjectId === subjectId && status.state !== 'arrived' ? status : null;
     }
 }
